@@ -1,0 +1,4 @@
+/** Returns the number of code points in `text`. */
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
