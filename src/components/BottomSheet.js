@@ -1,0 +1,125 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {radius, spacing, TRANSITION_DURATION_MS} from '../assets/theme';
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+import {Overlay} from './Overlay';
+import {useTheme} from './ThemeProvider';
+
+const SLIDE_IN = SlideInDown.duration(TRANSITION_DURATION_MS);
+const SLIDE_OUT = SlideOutDown.duration(TRANSITION_DURATION_MS);
+const DRAG_START_DISTANCE = 8;
+const DRAG_CLOSE_DISTANCE = 80;
+
+/**
+ * A modal sheet, open while it is mounted. `children` scroll, and `footer` stays above the keyboard.
+ * The close button, a drag on the title, the scrim and Android's back button call `onClose`.
+ */
+export function BottomSheet({title, onClose, footer, children}) {
+  return (
+    <Overlay title={title} onClose={onClose} style={styles.overlay}>
+      <SheetPanel title={title} onClose={onClose} footer={footer}>
+        {children}
+      </SheetPanel>
+    </Overlay>
+  );
+}
+
+function SheetPanel({title, onClose, footer, children}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: dragOffset.get()}],
+  }));
+  const dragGesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetY: DRAG_START_DISTANCE,
+    onUpdate: event => dragOffset.set(Math.max(event.translationY, 0)),
+    onDeactivate: event => {
+      dragOffset.set(withTiming(0, {duration: TRANSITION_DURATION_MS}));
+      if (event.translationY > DRAG_CLOSE_DISTANCE) {
+        onClose();
+      }
+    },
+  });
+  const surfaceStyle = {
+    backgroundColor: colors.background,
+    paddingBottom: Math.max(insets.bottom, spacing.medium),
+  };
+
+  return (
+    <Animated.View entering={SLIDE_IN} exiting={SLIDE_OUT} style={styles.frame}>
+      <Animated.View style={[styles.sheet, surfaceStyle, dragStyle]}>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View style={[styles.handle, {backgroundColor: colors.outline}]} />
+            <View style={styles.titleLine}>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: {justifyContent: 'flex-end', alignItems: 'center'},
+  frame: {flexShrink: 1, width: '100%', maxWidth: 640},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: 10,
+    borderRadius: radius.pill,
+    opacity: 0.5,
+  },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.medium,
+    paddingRight: spacing.tiny,
+  },
+  title: {flex: 1},
+  content: {
+    gap: spacing.compact,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.tiny,
+  },
+  footer: {
+    gap: spacing.small,
+    paddingHorizontal: spacing.medium,
+    paddingTop: spacing.compact,
+  },
+});

@@ -1,0 +1,27 @@
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../assets/theme';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {useAnnouncement} from './useAnnouncement';
+
+/** Shows and announces `message` beside the control that it concerns. Renders nothing without one. */
+export function InlineError({message}) {
+  useAnnouncement(message);
+
+  if (!message) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      <Icon name="alert-circle-outline" size={18} color="error" />
+      <AppText variant="secondary" color="error" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny},
+  message: {flex: 1},
+});

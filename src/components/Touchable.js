@@ -1,0 +1,14 @@
+import {Pressable, StyleSheet} from 'react-native';
+
+/** A `Pressable` that dims while pressed. Its default role is 'button'. */
+export function Touchable({style, ...pressableProps}) {
+  return (
+    <Pressable
+      role="button"
+      style={({pressed}) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({pressed: {opacity: 0.65}});
