@@ -9,7 +9,10 @@ const CHUNK_HEADER_BYTES = 8;
 const CHUNK_CRC_BYTES = 4;
 const WHITE = 255;
 
-/** Returns the chunks of `file` up to IEND. Throws a `RangeError` if the file ends earlier. */
+/**
+ * Returns the chunks of `file` up to IEND. Throws a `RangeError` if the file ends earlier.
+ * On Hermes, `Buffer.slice` returns a `Buffer` and `Buffer.subarray` does not.
+ */
 function readChunks(file) {
   const chunks = [];
   let offset = PNG_SIGNATURE.length;
@@ -18,8 +21,8 @@ function readChunks(file) {
     const dataEnd = dataStart + file.readUInt32BE(offset);
     chunks.push({
       type: file.toString('latin1', offset + 4, dataStart),
-      data: file.subarray(dataStart, dataEnd),
-      bytes: file.subarray(offset, dataEnd + CHUNK_CRC_BYTES),
+      data: file.slice(dataStart, dataEnd),
+      bytes: file.slice(offset, dataEnd + CHUNK_CRC_BYTES),
     });
     offset = dataEnd + CHUNK_CRC_BYTES;
   }
