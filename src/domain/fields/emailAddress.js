@@ -35,8 +35,12 @@ function toAsciiDomain(domain) {
 
 /** Returns `{value}` with the one address in `text`, or `{error}`. The local part keeps its case. */
 export function normalizeEmailAddress(text) {
+  const address = extractAddress(text);
+  if (address.length > MAX_EMAIL_LENGTH) {
+    return {error: 'too_long'};
+  }
   // Phone keyboards replace the apostrophe with U+2019.
-  const parts = extractAddress(text).replace(/’/g, "'").split('@');
+  const parts = address.replace(/’/g, "'").split('@');
   const domain =
     parts.length === 2 && isLocalPart(parts[0])
       ? toAsciiDomain(parts[1])

@@ -3,6 +3,9 @@ import {getScheme, parseWebUrl} from './webUrl';
 
 /** Returns `{value}` with `text` as an absolute ASCII URL, or `{error}`. */
 export function normalizeWebsite(text) {
+  if (text.length > MAX_WEBSITE_LENGTH) {
+    return {error: 'too_long'};
+  }
   const {url, error} = parseWebUrl(text);
   if (error) {
     return {error};
