@@ -23,18 +23,17 @@ const DRAG_CLOSE_DISTANCE = 80;
 /**
  * A modal sheet, open while it is mounted. `children` scroll, and `footer` stays above the keyboard.
  * The close button, a drag on the title, the scrim and Android's back button call `onClose`.
+ * `isFullHeight` keeps the sheet still while its content changes size.
  */
-export function BottomSheet({title, onClose, footer, children}) {
+export function BottomSheet(props) {
   return (
-    <Overlay title={title} onClose={onClose} style={styles.overlay}>
-      <SheetPanel title={title} onClose={onClose} footer={footer}>
-        {children}
-      </SheetPanel>
+    <Overlay title={props.title} onClose={props.onClose} style={styles.overlay}>
+      <SheetPanel {...props} />
     </Overlay>
   );
 }
 
-function SheetPanel({title, onClose, footer, children}) {
+function SheetPanel({title, isFullHeight, onClose, footer, children}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
@@ -59,7 +58,11 @@ function SheetPanel({title, onClose, footer, children}) {
   };
 
   return (
-    <Animated.View entering={SLIDE_IN} exiting={SLIDE_OUT} style={styles.frame}>
+    <Animated.View
+      entering={SLIDE_IN}
+      exiting={SLIDE_OUT}
+      style={[styles.frame, isFullHeight && styles.fullHeight]}
+    >
       <Animated.View style={[styles.sheet, surfaceStyle, dragStyle]}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
@@ -92,7 +95,9 @@ function SheetPanel({title, onClose, footer, children}) {
 const styles = StyleSheet.create({
   overlay: {justifyContent: 'flex-end', alignItems: 'center'},
   frame: {flexShrink: 1, width: '100%', maxWidth: 640},
+  fullHeight: {flexGrow: 1},
   sheet: {
+    flexGrow: 1,
     flexShrink: 1,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,

@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../assets/theme';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
 
