@@ -1,0 +1,4 @@
+/** Creates the `clipboard` service from @react-native-clipboard/clipboard. */
+export function createClipboard({Clipboard}) {
+  return {copyText: text => Clipboard.setString(text)};
+}
