@@ -34,15 +34,17 @@ export const ENCOUNTER_WRITE_INTERVAL_MS = 30 * SECOND_MS;
 export const PURGE_INTERVAL_MS = HOUR_MS;
 export const PAGE_SIZE = 30;
 export const MAX_NOTE_LENGTH = 1000;
+export const MAX_SEARCH_LENGTH = 200;
 export const LOCATION_TIMEOUT_MS = 10 * SECOND_MS;
 export const LOCATION_REQUEST_INTERVAL_MS = MINUTE_MS;
+export const MAX_MEETING_AGE_MS = 5 * MINUTE_MS;
 
 // Buzzes.
 export const MAX_BUZZ_LENGTH = 60;
 export const BUZZ_TIMEOUT_MS = 10 * SECOND_MS;
 export const BUZZ_PEER_INTERVAL_MS = 2 * MINUTE_MS;
 export const MAX_BUZZES_PER_HOUR = 20;
-export const BUZZ_ALERT_INTERVAL_MS = 15 * SECOND_MS;
+export const BUZZ_ALERT_INTERVAL_MS = 12 * SECOND_MS;
 export const MAX_RECEIVED_BUZZ_COUNT = 200;
 
 // Age check.

@@ -1,0 +1,98 @@
+// `card_json` is the last column of its tables, so reading the others skips the photo's pages.
+// The `*_by_time` indexes cover a search, which therefore reads only the cards that it returns.
+export const createSchema = [
+  `CREATE TABLE account (
+     id TEXT PRIMARY KEY,
+     age_verified INTEGER NOT NULL,
+     verified_at INTEGER,
+     is_pro INTEGER NOT NULL DEFAULT 0,
+     pro_expires_at INTEGER,
+     had_pro_access INTEGER NOT NULL DEFAULT 0,
+     active_profile_id TEXT,
+     install_secret TEXT NOT NULL,
+     has_completed_permissions INTEGER NOT NULL DEFAULT 0,
+     has_confirmed_broadcast INTEGER NOT NULL DEFAULT 0,
+     is_background_radar_enabled INTEGER NOT NULL DEFAULT 0,
+     is_background_radar_active INTEGER NOT NULL DEFAULT 0,
+     auto_off_hours INTEGER,
+     buzz_audience TEXT NOT NULL DEFAULT 'everyone',
+     notice TEXT,
+     clock_checkpoint_at INTEGER NOT NULL
+   )`,
+  `CREATE TABLE profiles (
+     id TEXT PRIMARY KEY,
+     sort_index INTEGER NOT NULL,
+     name TEXT NOT NULL,
+     username TEXT NOT NULL,
+     interests_json TEXT NOT NULL,
+     secret_key TEXT NOT NULL,
+     sequence_number INTEGER NOT NULL,
+     created_at INTEGER NOT NULL,
+     photo_thumb TEXT
+   )`,
+  `CREATE TABLE profile_fields (
+     id TEXT PRIMARY KEY,
+     profile_id TEXT NOT NULL REFERENCES profiles (id) ON DELETE CASCADE,
+     sort_index INTEGER NOT NULL,
+     type TEXT NOT NULL,
+     value TEXT NOT NULL,
+     visible INTEGER NOT NULL
+   )`,
+  `CREATE TABLE encounters (
+     id TEXT PRIMARY KEY,
+     peer_id TEXT NOT NULL UNIQUE,
+     ephemeral_id TEXT NOT NULL,
+     sequence_number INTEGER NOT NULL,
+     thumbnail_hash TEXT,
+     first_seen_at INTEGER NOT NULL,
+     last_seen_at INTEGER NOT NULL,
+     expires_at INTEGER NOT NULL,
+     lat REAL,
+     lng REAL,
+     accuracy_m REAL,
+     search_text TEXT NOT NULL,
+     card_json TEXT NOT NULL
+   )`,
+  'CREATE INDEX encounters_by_time ON encounters (first_seen_at, id, search_text)',
+  'CREATE INDEX encounters_by_expiry ON encounters (expires_at)',
+  `CREATE TABLE contacts (
+     id TEXT PRIMARY KEY,
+     peer_id TEXT NOT NULL UNIQUE,
+     sequence_number INTEGER NOT NULL,
+     thumbnail_hash TEXT,
+     saved_at INTEGER NOT NULL,
+     met_at INTEGER NOT NULL,
+     lat REAL,
+     lng REAL,
+     accuracy_m REAL,
+     note TEXT NOT NULL,
+     search_text TEXT NOT NULL,
+     card_json TEXT NOT NULL
+   )`,
+  'CREATE INDEX contacts_by_time ON contacts (saved_at, id, search_text)',
+  `CREATE TABLE buzzes (
+     id TEXT PRIMARY KEY,
+     direction TEXT NOT NULL CHECK (direction IN ('in', 'out')),
+     peer_id TEXT NOT NULL,
+     peer_ephemeral_id TEXT NOT NULL,
+     sequence_number INTEGER NOT NULL,
+     thumbnail_hash TEXT,
+     sender_tag TEXT,
+     text TEXT NOT NULL,
+     at INTEGER NOT NULL,
+     expires_at INTEGER NOT NULL,
+     status TEXT NOT NULL CHECK (status IN ('sent', 'delivered', 'failed', 'received')),
+     uses_quota INTEGER NOT NULL,
+     is_read INTEGER NOT NULL,
+     card_json TEXT NOT NULL
+   )`,
+  `CREATE TABLE blocks (
+     peer_id TEXT PRIMARY KEY,
+     ephemeral_id TEXT NOT NULL,
+     username_hash TEXT NOT NULL,
+     photo_hash TEXT,
+     sender_tag TEXT,
+     display_name TEXT NOT NULL,
+     at INTEGER NOT NULL
+   )`,
+];
