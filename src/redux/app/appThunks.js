@@ -1,0 +1,84 @@
+import {getAccount} from '../../database/accountRepository';
+import {listBlocks} from '../../database/blockRepository';
+import {failPendingBuzzes, listBuzzes} from '../../database/buzzRepository';
+import {listContactPeerIds} from '../../database/contactRepository';
+import {listProfiles} from '../../database/profileRepository';
+import {accountLoaded} from '../account/accountSlice';
+import {blocksLoaded} from '../blocks/blocksSlice';
+import {buzzesLoaded} from '../buzzes/buzzesSlice';
+import {savedPeerIdsLoaded} from '../contacts/contactsSlice';
+import {refreshDevice} from '../device/deviceThunks';
+import {ignoreStorageError} from '../ignoreStorageError';
+import {synchronizeProAccess} from '../pro/proThunks';
+import {profilesLoaded} from '../profiles/profilesSlice';
+import {detectPausedRadar} from '../radar/radarThunks';
+import {clockCheckpointRestored} from '../time/timeSlice';
+import {purgeExpiredRecords} from '../time/timeThunks';
+import {
+  dataDeleted,
+  loadingFailed,
+  loadingFinished,
+  loadingStarted,
+} from './appSlice';
+
+function loadStoredData() {
+  return async (dispatch, getState, {clock, database}) => {
+    const account = (await database.open()) ? await getAccount(database) : null;
+    if (!account) {
+      return;
+    }
+    await failPendingBuzzes(database).catch(ignoreStorageError);
+    dispatch(profilesLoaded(await listProfiles(database)));
+    dispatch(blocksLoaded(await listBlocks(database)));
+    dispatch(buzzesLoaded(await listBuzzes(database)));
+    dispatch(savedPeerIdsLoaded(await listContactPeerIds(database)));
+    dispatch(
+      clockCheckpointRestored({
+        checkpointAt: account.clockCheckpointAt,
+        monotonicMs: clock.getMonotonicTimeMs(),
+      }),
+    );
+    dispatch(accountLoaded(account));
+
+    // A full disk must not lock the user out of their data; the next tick retries these writes.
+    await dispatch(purgeExpiredRecords()).catch(ignoreStorageError);
+    await dispatch(synchronizeProAccess()).catch(ignoreStorageError);
+    await dispatch(detectPausedRadar()).catch(ignoreStorageError);
+  };
+}
+
+/** Opens the stored data. Also serves Retry on the recovery screen. Never erases anything. */
+export function loadApp() {
+  return async dispatch => {
+    dispatch(loadingStarted());
+    try {
+      await Promise.all([
+        dispatch(refreshDevice()),
+        dispatch(loadStoredData()),
+      ]);
+      dispatch(loadingFinished());
+    } catch {
+      dispatch(loadingFailed());
+    }
+  };
+}
+
+/** Removes everything that the app has stored. A failure leads to the recovery screen. */
+export function deleteAllData() {
+  return async (
+    dispatch,
+    getState,
+    {database, notifications, temporaryFiles},
+  ) => {
+    // The radio stops as soon as the status is not 'ready'.
+    dispatch(loadingStarted());
+    try {
+      await database.erase();
+    } catch {
+      dispatch(loadingFailed());
+      return;
+    }
+    dispatch(dataDeleted());
+    await Promise.all([temporaryFiles.removeAll(), notifications.cancelAll()]);
+  };
+}

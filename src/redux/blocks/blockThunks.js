@@ -1,0 +1,51 @@
+import {
+  deleteBlock,
+  listBlocks,
+  replaceBlock,
+  updateBlockSenderTag,
+} from '../../database/blockRepository';
+import {createBlock} from '../../domain/block';
+import {selectLatestBuzz} from '../buzzes/buzzesSlice';
+import {findPerson} from '../people/peopleThunks';
+import {blocksLoaded, selectBlocks} from './blocksSlice';
+
+function changeBlocks(change) {
+  return async (dispatch, getState, {database}) => {
+    const blocks = await database.transaction(async transaction => {
+      await change(transaction);
+      return listBlocks(transaction);
+    });
+    dispatch(blocksLoaded(blocks));
+    return {};
+  };
+}
+
+/** Hides a person from Radar, History and buzzes. Resolves `{}` or `{error: 'not_found'}`. */
+export function blockPerson(peerId) {
+  return async (dispatch, getState, {clock}) => {
+    const person = await dispatch(findPerson(peerId));
+    if (!person) {
+      return {error: 'not_found'};
+    }
+    const senderTag =
+      selectLatestBuzz(getState(), peerId, 'in')?.senderTag ??
+      selectBlocks(getState()).find(block => block.peerId === peerId)
+        ?.senderTag ??
+      null;
+    const block = createBlock(person, senderTag, clock.getTimeMs());
+    return dispatch(
+      changeBlocks(transaction => replaceBlock(transaction, block)),
+    );
+  };
+}
+
+export function unblockPerson(peerId) {
+  return changeBlocks(transaction => deleteBlock(transaction, peerId));
+}
+
+/** Stores the tag of a blocked sender, so the block holds after their rename or profile switch. */
+export function saveBlockSenderTag(peerId, senderTag) {
+  return changeBlocks(transaction =>
+    updateBlockSenderTag(transaction, peerId, senderTag),
+  );
+}
