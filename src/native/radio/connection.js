@@ -29,9 +29,10 @@ export function createLink({establish, transmit, release}) {
   }
 
   function abort() {
-    if (!scope.isCancelled()) {
-      close();
-      handlers?.onClose();
+    const shouldReport = isOpen && !scope.isCancelled();
+    close();
+    if (shouldReport) {
+      handlers.onClose();
     }
   }
 
