@@ -1,0 +1,62 @@
+import {ID_ROTATION_INTERVAL_MS} from '../domain/limits';
+import {deriveKeyPair} from '../protocol/identity';
+import {ID_NONCE_BYTES} from '../protocol/limits';
+import {decodeSummaryEnvelope, encodeSummary} from '../protocol/summary';
+import {URGENT_PRIORITY} from './taskQueue';
+
+/**
+ * Signs this phone's summary, and signs it again under a new ID at each rotation. An identity is
+ * `{keyPair, summary, thumb, installSecret, previousId}`; `onChange(identity)` receives each one.
+ */
+export function createOwnIdentity({clock, random, tasks, onChange}) {
+  let currentProfile = null;
+  let identity = null;
+  let lastIdentity = null;
+  let rotationTimer = null;
+
+  function signSummary(keyPair, {sequenceNumber, card}) {
+    const nonce = random.getBytes(ID_NONCE_BYTES);
+    return decodeSummaryEnvelope(
+      encodeSummary({keyPair, nonce, sequenceNumber, card}),
+    );
+  }
+
+  async function rotateId(profile, keyPair) {
+    const summary = await tasks.runTask(URGENT_PRIORITY, () =>
+      signSummary(keyPair, profile),
+    );
+    if (profile !== currentProfile) {
+      return;
+    }
+    identity = {
+      keyPair,
+      summary,
+      thumb: profile.card.thumb,
+      installSecret: profile.installSecret,
+      previousId: lastIdentity?.summary.ephemeralId ?? null,
+    };
+    lastIdentity = identity;
+    rotationTimer = clock.setTimeout(
+      () => rotateId(profile, keyPair),
+      ID_ROTATION_INTERVAL_MS,
+    );
+    onChange(identity);
+  }
+
+  return {
+    /** Returns null between `setProfile` and the first signature. */
+    getIdentity: () => identity,
+
+    /** `profile` is `{secretKey, sequenceNumber, card, installSecret}`. */
+    async setProfile(profile) {
+      currentProfile = profile;
+      identity = null;
+      clock.clearTimeout(rotationTimer);
+      // The first call in a process also builds the curve's multiplication tables.
+      const keyPair = await tasks.runTask(URGENT_PRIORITY, () =>
+        deriveKeyPair(profile.secretKey),
+      );
+      await rotateId(profile, keyPair);
+    },
+  };
+}
