@@ -23,7 +23,7 @@ export class ErrorBoundary extends Component {
   }
 }
 
-export function UnexpectedErrorScreen({onRetry}) {
+function UnexpectedErrorScreen({onRetry}) {
   const {t} = useTranslation();
 
   return (

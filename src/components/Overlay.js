@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useLayoutEffect} from 'react';
 import {
   Keyboard,
@@ -24,10 +25,15 @@ const FADE_OUT = FadeOut.duration(TRANSITION_DURATION_MS);
 export function Overlay({title, onClose, style, children}) {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  useBackButton(true, onClose);
+  const isFocused = useIsFocused();
+  useBackButton(isFocused, onClose);
   useAnnouncement(title);
   useLayoutEffect(() => Keyboard.dismiss(), []);
 
+  // A notification press can open another screen over the one that owns this overlay.
+  if (!isFocused) {
+    return null;
+  }
   return (
     <Portal>
       <Animated.View

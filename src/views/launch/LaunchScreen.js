@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../assets/theme';
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {Spinner} from '../../components/Spinner';
+import {useTheme} from '../../components/ThemeProvider';
+
+/** Continues the native launch screen while the stored data opens or is erased. */
+export function LaunchScreen() {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+
+  return (
+    <View style={[styles.screen, {backgroundColor: colors.header}]}>
+      <View style={styles.half} />
+      <Icon name="radar" size={96} color="onHeader" />
+      <View style={styles.half}>
+        <AppText variant="title" color="onHeader">
+          {t('common.appName')}
+        </AppText>
+        <Spinner color="onHeader" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {flex: 1, alignItems: 'center', gap: spacing.medium},
+  half: {flex: 1, alignItems: 'center', gap: spacing.large},
+});
