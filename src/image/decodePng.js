@@ -7,6 +7,7 @@ export const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 const PIXEL_CHUNK_TYPES = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND'];
 const CHUNK_HEADER_BYTES = 8;
 const CHUNK_CRC_BYTES = 4;
+const CHANNEL_COUNT_BY_COLOR_TYPE = {0: 1, 2: 3, 3: 1, 4: 2, 6: 4};
 const WHITE = 255;
 
 /**
@@ -67,6 +68,12 @@ export function decodePng(bytes, maxPixelCount) {
   // Below 8 bits a pixel, rows are padded to whole bytes, which UPNG ignores for grayscale.
   const pixelsPerByte = Math.max(1, 8 / png.depth);
   const rowLength = Math.ceil(width / pixelsPerByte) * pixelsPerByte;
+  const bitCount =
+    rowLength * height * png.depth * CHANNEL_COUNT_BY_COLOR_TYPE[png.ctype];
+  const hasEveryRow = png.data.length * 8 >= bitCount;
+  if (!hasEveryRow) {
+    return {error: 'corrupt'};
+  }
   const data = new Uint8ClampedArray(
     UPNG.toRGBA8({...png, width: rowLength})[0],
   );

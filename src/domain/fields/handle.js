@@ -1,12 +1,11 @@
-import {countCodePoints} from '../text';
+import {countCodePoints, normalizeForParsing} from '../text';
 import {decodePercentEscapes} from './pastedText';
 import {getScheme, parseWebUrl} from './webUrl';
 
-const STARTS_WITH_HOST_AND_PATH = /^(?:\/\/)?[^/@ .]+\.[^/@ ]+\//;
+const STARTS_WITH_HOST_AND_PATH = /^(?:\/\/)?[^/@ .]+\.[^/@ ]+\/./;
 
 function validateHandle(network, text) {
-  const handle = decodePercentEscapes(text)
-    .toLowerCase()
+  const handle = normalizeForParsing(decodePercentEscapes(text).toLowerCase())
     .replace(network.handlePrefix, '')
     .replace(/\/$/, '');
   if (handle === '') {
