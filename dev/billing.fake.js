@@ -66,6 +66,7 @@ export function createFakeBilling({clock, connectivity}) {
     },
     onEntitlementChange: entitlementChanges.subscribe,
     controls: {
+      getEntitlement,
       grant(durationMs = PERIOD_DURATIONS_MS.month) {
         expiresAt = clock.getTimeMs() + durationMs;
         entitlementChanges.emit(getEntitlement());

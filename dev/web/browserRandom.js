@@ -1,0 +1,3 @@
+export const browserRandom = {
+  getBytes: count => crypto.getRandomValues(new Uint8Array(count)),
+};

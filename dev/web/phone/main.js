@@ -1,0 +1,26 @@
+import {selectActiveProfile} from '../../../src/redux/profiles/profilesSlice';
+import {confirmFirstBroadcast} from '../../../src/redux/radar/radarThunks';
+import {startRuntime} from '../../../src/runtime/startRuntime';
+import {MapStandIn} from './MapStandIn';
+import {pickPhotoFromFile} from './pickPhotoFromFile';
+import {renderPhone} from './renderPhone';
+import {setUpPhone} from './setUpPhone';
+
+/** Runs one app process in this iframe, on the device of `phone`. */
+async function startApp(phone) {
+  const {services, setUpCard} = phone.startProcess(
+    () => selectActiveProfile(store.getState())?.username,
+  );
+  const {store, ready} = startRuntime({
+    ...services,
+    photoPicker: {pickPhoto: pickPhotoFromFile},
+  });
+  if (setUpCard) {
+    await ready;
+    await setUpPhone(store, setUpCard);
+    await store.dispatch(confirmFirstBroadcast());
+  }
+  await renderPhone({store, services, MapComponent: MapStandIn});
+}
+
+startApp(window.frameElement.phone);
