@@ -28,9 +28,9 @@
         android:usesPermissionFlags="neverForLocation"
         tools:targetApi="33" />
 
-    <!-- Meeting positions on every API level. "replace" discards any library's maxSdkVersion. -->
-    <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" tools:node="replace" />
-    <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" tools:node="replace" />
+    <!-- Meeting positions on every API level, so these have no maxSdkVersion. -->
+    <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
+    <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
 
     <!-- Background radar and buzz alerts. -->
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
