@@ -96,6 +96,10 @@ figcaption {
   border: 0;
 }
 
+.screen iframe[inert] {
+  opacity: 0;
+}
+
 /* The front camera. */
 .screen::after {
   content: '';

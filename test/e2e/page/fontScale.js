@@ -8,8 +8,6 @@ import {Dimensions} from 'react-native';
 
 const TEXT_SELECTOR = '[class*="css-text"]';
 const SCALED_ATTRIBUTE = 'data-font-scaled';
-// The ancestors of a text element that can hold its props: Text, its context provider and wrappers.
-const MAX_FIBER_DEPTH = 4;
 
 let fontScale = 1;
 
@@ -18,8 +16,9 @@ function getTextProp(element, name) {
   const fiberKey = Object.keys(element).find(key =>
     key.startsWith('__reactFiber'),
   );
-  let fiber = element[fiberKey];
-  for (let depth = 0; fiber && depth < MAX_FIBER_DEPTH; depth += 1) {
+  // The components between `element` and its parent DOM element include its Text.
+  let fiber = element[fiberKey].return;
+  while (fiber && typeof fiber.type !== 'string') {
     if (fiber.memoizedProps?.[name] !== undefined) {
       return fiber.memoizedProps[name];
     }
