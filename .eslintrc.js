@@ -43,10 +43,10 @@ const zones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) =>
     createZone(`./src/${directory}`, [directory, ...allowedDirectories]),
   ),
-  createZone('./index.js', ['native', 'runtime']),
+  createZone(['./index.js', './startPhoneApp.js'], ['native', 'runtime']),
   createZone('./App.js', ['navigation', 'components', 'assets']),
   {
-    target: ['./index.js', './App.js', './src'],
+    target: ['./index.js', './startPhoneApp.js', './App.js', './src'],
     from: ['./dev', './test', './bench', './scripts'],
   },
 ];

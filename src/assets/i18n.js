@@ -3,10 +3,12 @@ import {createInstance} from 'i18next';
 import buzz from './locales/en/buzz.json';
 import common from './locales/en/common.json';
 import contacts from './locales/en/contacts.json';
+import dates from './locales/en/dates.json';
 import fields from './locales/en/fields.json';
 import history from './locales/en/history.json';
 import interests from './locales/en/interests.json';
 import launch from './locales/en/launch.json';
+import lists from './locales/en/lists.json';
 import notifications from './locales/en/notifications.json';
 import paywall from './locales/en/paywall.json';
 import peer from './locales/en/peer.json';
@@ -32,10 +34,12 @@ i18n.init({
         buzz,
         common,
         contacts,
+        dates,
         fields,
         history,
         interests,
         launch,
+        lists,
         notifications,
         paywall,
         peer,

@@ -4,7 +4,9 @@ import {parseSearchTerms} from '../domain/search';
 // The searchable, newest-first list that Contacts and History share. Only loaded pages are held.
 
 export const INITIAL_LIST = {
+  // The newest search, and the search that `items` belong to. They differ while a page loads.
   query: '',
+  itemsQuery: '',
   items: [],
   hasMore: false,
   isLoaded: false,
@@ -24,6 +26,7 @@ export const listReducers = {
       return;
     }
     list.items = cursorId ? [...list.items, ...items] : items;
+    list.itemsQuery = query;
     list.hasMore = hasMore;
     list.isLoaded = true;
   },

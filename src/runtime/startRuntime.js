@@ -52,6 +52,11 @@ export function startRuntime(services) {
     startDeviceSubscriptions(context),
     observeStore(store, selectEngineConfiguration, configuration => {
       engine.configure(configuration);
+      if (configuration === null) {
+        store.dispatch(
+          engineStatusChanged({scanError: null, advertisingError: null}),
+        );
+      }
     }),
     observeStore(store, selectThumbnailPriority, peerIds => {
       engine.setThumbnailPriority(peerIds);

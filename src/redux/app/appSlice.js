@@ -1,4 +1,7 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createAction, createSlice} from '@reduxjs/toolkit';
+
+/** Resets the store; see `rootReducer`. */
+export const dataDeleted = createAction('app/dataDeleted');
 
 export const appSlice = createSlice({
   name: 'app',
@@ -18,9 +21,6 @@ export const appSlice = createSlice({
     loadingFinished(state) {
       state.status = 'ready';
     },
-    dataDeleted(state) {
-      state.status = 'ready';
-    },
     peerDetailRequested(state, {payload: peerId}) {
       state.requestedPeerId = peerId;
     },
@@ -35,7 +35,6 @@ export const appSlice = createSlice({
 });
 
 export const {
-  dataDeleted,
   loadingFailed,
   loadingFinished,
   loadingStarted,

@@ -25,6 +25,8 @@ function loadStoredData() {
   return async (dispatch, getState, {clock, database}) => {
     const account = (await database.open()) ? await getAccount(database) : null;
     if (!account) {
+      // After a failed Delete all data, the store may still hold what the file no longer does.
+      dispatch(dataDeleted());
       return;
     }
     await failPendingBuzzes(database).catch(ignoreStorageError);
@@ -74,11 +76,15 @@ export function deleteAllData() {
     dispatch(loadingStarted());
     try {
       await database.erase();
+      await Promise.all([
+        temporaryFiles.removeAll(),
+        notifications.cancelAll(),
+      ]);
     } catch {
       dispatch(loadingFailed());
       return;
     }
     dispatch(dataDeleted());
-    await Promise.all([temporaryFiles.removeAll(), notifications.cancelAll()]);
+    dispatch(loadingFinished());
   };
 }

@@ -1,0 +1,69 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
+import {AppText} from '../../components/AppText';
+import {Avatar} from '../../components/Avatar';
+import {Icon} from '../../components/Icon';
+import {SwipeableRow} from '../../components/SwipeableRow';
+import {selectNowMs} from '../../redux/time/timeSlice';
+import {formatDate} from '../shared/formatDate';
+import {useDeleteContacts} from './useDeleteContacts';
+
+/** `isSelected` is a boolean during multi-select, and undefined otherwise. */
+function ContactRowContent({contact, suffix, isSelected, onToggleSelection}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const deleteWithUndo = useDeleteContacts();
+  // Only the year matters, so the row does not subscribe to the clock.
+  const nowMs = selectNowMs(useStore().getState());
+  const {username, thumb} = contact.card;
+  const title = suffix ? t('lists.namesake', {username, suffix}) : username;
+  const detail =
+    contact.note ||
+    t('contacts.metOn', {date: formatDate(contact.metAt, nowMs, t)});
+  const toggleSelection = () => onToggleSelection(contact.id);
+
+  const selectionProps = {
+    role: 'checkbox',
+    'aria-checked': isSelected,
+    trailing: (
+      <Icon
+        name={isSelected ? 'check-circle' : 'circle-outline'}
+        color={isSelected ? 'primary' : 'outline'}
+      />
+    ),
+    swipeActions: [],
+    onPress: toggleSelection,
+  };
+  const browsingProps = {
+    trailingIcon: 'chevron-right',
+    swipeActions: [
+      {
+        name: 'delete',
+        label: t('common.delete'),
+        icon: 'delete-outline',
+        variant: 'danger',
+        onPress: () => deleteWithUndo([contact.id]),
+      },
+    ],
+    onPress: () =>
+      navigation.navigate('ContactDetail', {contactId: contact.id}),
+  };
+
+  return (
+    <SwipeableRow
+      aria-label={`${title}, ${detail}`}
+      leading={<Avatar username={username} thumb={thumb} />}
+      title={title}
+      onLongPress={toggleSelection}
+      {...(isSelected === undefined ? browsingProps : selectionProps)}
+    >
+      <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+        {detail}
+      </AppText>
+    </SwipeableRow>
+  );
+}
+
+export const ContactRow = memo(ContactRowContent);

@@ -1,0 +1,19 @@
+import {useTranslation} from 'react-i18next';
+import {IconButton} from '../../components/IconButton';
+import {shareContacts} from '../../redux/contacts/contactThunks';
+import {useSafeDispatch} from '../shared/useSafeDispatch';
+
+/** A header button that shares `contactIds` as vCards. */
+export function ShareButton({contactIds}) {
+  const {t} = useTranslation();
+  const safeDispatch = useSafeDispatch();
+
+  return (
+    <IconButton
+      icon="share-variant"
+      label={t('contacts.share')}
+      variant="header"
+      onPress={() => safeDispatch(shareContacts(contactIds))}
+    />
+  );
+}
