@@ -11,26 +11,13 @@ function createAndroidGroups(library, apiLevel) {
   const isGranted = result => result === library.RESULTS.GRANTED;
   const hasBluetoothPermissions = apiLevel >= ANDROID_12_API_LEVEL;
 
-  /**
-   * Android reports a refused permission like one that was never requested, so the group records
-   * a refusal. After a restart it reads 'not_asked' until the next request.
-   */
+  /** A check cannot tell a refusal from 'not_asked' on Android, so the store remembers refusals. */
   function createGroup({id, isRequired = false, checkGrant, requestGrant}) {
-    let isRefused = false;
     return {
       id,
       isRequired,
-      async check() {
-        if (await checkGrant()) {
-          isRefused = false;
-          return 'granted';
-        }
-        return isRefused ? 'denied' : 'not_asked';
-      },
-      async request() {
-        isRefused = !(await requestGrant());
-        return isRefused ? 'denied' : 'granted';
-      },
+      check: async () => ((await checkGrant()) ? 'granted' : 'not_asked'),
+      request: async () => ((await requestGrant()) ? 'granted' : 'denied'),
     };
   }
 
