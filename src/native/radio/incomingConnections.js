@@ -40,11 +40,21 @@ export function createIncomingConnections({
     });
   }
 
+  /** Queues at most one marker, however fast a central starts connections. */
+  async function notifyClose(central) {
+    if (!central.isClosePending) {
+      central.isClosePending = true;
+      await notify(central, null, CLOSE_MARKER).catch(ignoreError);
+      central.isClosePending = false;
+    }
+  }
+
   function startConnection(centralId, mtu) {
     const central = centralsById.get(centralId) ?? {
       id: centralId,
       enqueue: createTaskQueue(),
       link: null,
+      isClosePending: false,
     };
     const link = createLink({
       establish: () => mtu,
@@ -52,7 +62,7 @@ export function createIncomingConnections({
       release() {
         if (central.link === link) {
           central.link = null;
-          notify(central, null, CLOSE_MARKER).catch(ignoreError);
+          notifyClose(central);
         }
       },
     });
