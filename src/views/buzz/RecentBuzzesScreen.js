@@ -1,0 +1,123 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {FlatList, StyleSheet, View} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
+import {radius, shadows, spacing} from '../../assets/theme';
+import {AppText} from '../../components/AppText';
+import {Avatar} from '../../components/Avatar';
+import {EmptyState} from '../../components/EmptyState';
+import {Header} from '../../components/Header';
+import {Pill} from '../../components/Pill';
+import {Screen, useBottomInset} from '../../components/Screen';
+import {useTheme} from '../../components/ThemeProvider';
+import {Touchable} from '../../components/Touchable';
+import {selectRecentBuzzes} from '../../redux/buzzes/buzzesSlice';
+import {BuzzStatus} from './BuzzStatus';
+import {useMarkBuzzesRead} from './useMarkBuzzesRead';
+
+const BuzzRow = memo(function BuzzRow({buzz}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {colors, isLargeText} = useTheme();
+  // Opening the screen marks every buzz as read; the mark stays for this visit.
+  const [isNew] = useState(!buzz.isRead);
+  const {username, thumb} = buzz.card;
+
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('PeerDetail', {peerId: buzz.peerId})}
+      style={[styles.row, {backgroundColor: colors.surface}]}
+    >
+      {!isLargeText && <Avatar username={username} thumb={thumb} />}
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {buzz.direction === 'in'
+              ? username
+              : t('buzz.recent.recipient', {username})}
+          </AppText>
+          {isNew && (
+            <Pill label={t('buzz.recent.new')} variant="tonal" isSmall />
+          )}
+        </View>
+        <AppText>{buzz.text}</AppText>
+        <BuzzStatus buzz={buzz} />
+      </View>
+    </Touchable>
+  );
+});
+
+function renderBuzz({item}) {
+  return <BuzzRow buzz={item} />;
+}
+
+export function RecentBuzzesScreen({navigation}) {
+  const {t} = useTranslation();
+  const bottomInset = useBottomInset();
+  const buzzes = useSelector(selectRecentBuzzes, shallowEqual);
+  useMarkBuzzesRead();
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <Header title={t('buzz.recent.title')} onBack={navigation.goBack} />
+      }
+    >
+      <FlatList
+        data={buzzes}
+        renderItem={renderBuzz}
+        ListEmptyComponent={
+          <EmptyState
+            icon="hand-wave-outline"
+            title={t('buzz.recent.empty.title')}
+            message={t('buzz.recent.empty.message')}
+            actionLabel={t('buzz.recent.empty.action')}
+            onAction={navigation.goBack}
+            style={styles.empty}
+          />
+        }
+        ListFooterComponent={
+          buzzes.length > 0 ? (
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              isCentered
+              style={styles.footer}
+            >
+              {t('buzz.recent.retention')}
+            </AppText>
+          ) : null
+        }
+        contentContainerStyle={[
+          styles.content,
+          {paddingBottom: bottomInset + spacing.medium},
+        ]}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, padding: spacing.medium},
+  row: {
+    flexDirection: 'row',
+    gap: spacing.compact,
+    marginBottom: spacing.small,
+    padding: spacing.compact,
+    borderRadius: radius.card,
+    ...shadows.card,
+  },
+  text: {flex: 1, gap: 2},
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
+  title: {flexShrink: 1},
+  empty: {flexGrow: 1, justifyContent: 'center'},
+  footer: {marginTop: spacing.small},
+});

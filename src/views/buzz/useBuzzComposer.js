@@ -1,0 +1,76 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSnackbar} from '../../components/SnackbarProvider';
+import {sendBuzz} from '../../redux/buzzes/sendBuzz';
+import {triggerHaptic} from '../../redux/device/deviceThunks';
+import {useSafeDispatch} from '../shared/useSafeDispatch';
+
+/**
+ * The state of the buzz sheet for `person`, which outlives the sheet. `draft` is null until edited,
+ * and is cleared only by a delivery. `refusal` is the `{error, waitMinutes}` of the last attempt;
+ * `error` is one of `sendBuzz`, or 'failed'.
+ */
+export function useBuzzComposer({peerId, card}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatchSafely = useSafeDispatch();
+  const showSnackbar = useSnackbar();
+  const [isOpen, setIsOpen] = useState(false);
+  const [draft, setDraft] = useState(null);
+  const [isSending, setIsSending] = useState(false);
+  const [refusal, setRefusal] = useState(null);
+  // The sheet can be closed while a buzz is on its way.
+  const isOpenRef = useRef(false);
+
+  function setSheetOpen(shouldOpen) {
+    isOpenRef.current = shouldOpen;
+    setIsOpen(shouldOpen);
+    setRefusal(null);
+  }
+
+  function changeDraft(text) {
+    setDraft(text);
+    setRefusal(null);
+  }
+
+  function handleResult({status, error, waitMinutes}) {
+    const {username} = card;
+    dispatchSafely(
+      triggerHaptic(status === 'delivered' ? 'success' : 'warning'),
+    );
+    if (status === 'delivered') {
+      setSheetOpen(false);
+      setDraft(null);
+      showSnackbar({message: t('buzz.delivered', {username})});
+    } else if (error === 'pro_required') {
+      setSheetOpen(false);
+      navigation.navigate('Paywall');
+    } else if (isOpenRef.current) {
+      setRefusal({error: error ?? 'failed', waitMinutes});
+    } else {
+      showSnackbar({message: t('buzz.notDelivered', {username})});
+    }
+  }
+
+  async function sendText(text) {
+    setRefusal(null);
+    setIsSending(true);
+    const {isOk, value} = await dispatchSafely(sendBuzz(peerId, text));
+    setIsSending(false);
+    if (isOk) {
+      handleResult(value);
+    }
+  }
+
+  return {
+    isOpen,
+    draft,
+    isSending,
+    refusal,
+    openSheet: () => setSheetOpen(true),
+    closeSheet: () => setSheetOpen(false),
+    changeDraft,
+    sendText,
+  };
+}

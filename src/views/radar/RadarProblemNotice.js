@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+import {Notice} from '../../components/Notice';
+import {
+  openLocationSettings,
+  openSystemSettings,
+} from '../../redux/device/deviceThunks';
+import {selectRadarProblem} from '../../redux/radar/radarStatusSelectors';
+import {enableRadar} from '../../redux/radar/radarThunks';
+import {BluetoothNotice} from '../shared/BluetoothNotice';
+import {useSafeDispatch} from '../shared/useSafeDispatch';
+
+/** Names the cause that keeps the radar from working, and offers its remedy. */
+export function RadarProblemNotice({style}) {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const dispatchSafely = useSafeDispatch();
+  const navigation = useNavigation();
+  const problem = useSelector(selectRadarProblem);
+
+  if (problem === null) {
+    return null;
+  }
+  if (problem === 'bluetooth_off' || problem === 'bluetooth_unsupported') {
+    return <BluetoothNotice style={style} />;
+  }
+
+  const {icon, onAction} = {
+    age_withdrawn: {
+      icon: 'shield-account-outline',
+      onAction: () => navigation.navigate('AgeCheck'),
+    },
+    permission_denied: {
+      icon: 'lock-outline',
+      onAction: () => dispatchSafely(openSystemSettings()),
+    },
+    paused: {
+      icon: 'pause-circle-outline',
+      onAction: () => dispatch(enableRadar()),
+    },
+    location_services_off: {
+      icon: 'map-marker-off-outline',
+      onAction: () => dispatchSafely(openLocationSettings()),
+    },
+    scan_failed: {icon: 'alert-circle-outline'},
+    cannot_advertise: {icon: 'eye-off-outline'},
+  }[problem];
+
+  return (
+    <Notice
+      icon={icon}
+      title={t(`radar.problems.${problem}.title`)}
+      message={t(`radar.problems.${problem}.message`)}
+      actionLabel={onAction && t(`radar.problems.${problem}.action`)}
+      onAction={onAction}
+      style={style}
+    />
+  );
+}
