@@ -1,5 +1,5 @@
-import {createMedium} from '../../test/simulation/medium';
 import {createPreviewClock} from './createPreviewClock';
+import {createPreviewMedium} from './createPreviewMedium';
 import {createPreviewPhone} from './device/createPreviewPhone';
 import {createCrowd} from './people/createCrowd';
 import {PHONE_B_CARD} from './people/sampleCards';
@@ -14,7 +14,7 @@ function readClockOffsetMs() {
 /** Returns the simulated room: one clock and one medium, shared by two phones and the sample people. */
 export function createPreview() {
   const clock = createPreviewClock(Date.now() + readClockOffsetMs());
-  const medium = createMedium({clock});
+  const medium = createPreviewMedium(clock);
   const crowd = createCrowd({clock, medium});
   crowd.resize(INITIAL_SAMPLE_COUNT);
 

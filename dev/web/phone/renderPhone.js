@@ -1,7 +1,11 @@
 import {createRoot} from 'react-dom/client';
+import {AccessibilityInfo} from 'react-native';
 import {App} from '../../../App';
 import {SystemBars} from './SystemBars';
 import './phone.css';
+
+// A browser cannot detect a screen reader, and react-native-web always reports one.
+AccessibilityInfo.isScreenReaderEnabled = async () => false;
 
 /** Renders the app into this document, and returns the React root. */
 export async function renderPhone({store, services, MapComponent}) {

@@ -1,5 +1,6 @@
 /** A page that holds one phone. The states in `test/e2e/states` drive it through `window.phone`. */
 import {createPreviewClock} from '../../../dev/web/createPreviewClock';
+import {createPreviewMedium} from '../../../dev/web/createPreviewMedium';
 import {createDevice} from '../../../dev/web/device/createDevice';
 import {createIndexedDbFile} from '../../../dev/web/device/createIndexedDbFile';
 import {createCrowd} from '../../../dev/web/people/createCrowd';
@@ -20,7 +21,6 @@ import {selectActiveProfile} from '../../../src/redux/profiles/profilesSlice';
 import {selectPeersById} from '../../../src/redux/radar/radarSlice';
 import {confirmFirstBroadcast} from '../../../src/redux/radar/radarThunks';
 import {startRuntime} from '../../../src/runtime/startRuntime';
-import {createMedium} from '../../simulation/medium';
 import {setFontScale} from './fontScale';
 import {limitSentBytes} from './limitSentBytes';
 import {resolveCard, resolveCards} from './resolveCards';
@@ -34,7 +34,7 @@ const MAX_SUMMARY_MESSAGE_BYTES = 1500;
 const MAX_AWAITED_PHOTO_COUNT = 10;
 
 const clock = createPreviewClock(START_TIME_MS);
-const medium = createMedium({clock});
+const medium = createPreviewMedium(clock);
 const crowd = createCrowd({clock, medium});
 const sendLimitsByUsername = new Map();
 let device;
