@@ -1,6 +1,6 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {accountSlice} from './account/accountSlice';
-import {appSlice, dataDeleted} from './app/appSlice';
+import {appSlice, stateCleared} from './app/appSlice';
 import {blocksSlice} from './blocks/blocksSlice';
 import {buzzesSlice} from './buzzes/buzzesSlice';
 import {contactsSlice} from './contacts/contactsSlice';
@@ -29,7 +29,7 @@ const combinedReducer = combineSlices(
 
 /** Delete all data resets every slice except the two that describe the phone. */
 function rootReducer(state, action) {
-  const keptState = dataDeleted.match(action)
+  const keptState = stateCleared.match(action)
     ? {device: state.device, time: state.time}
     : state;
   return combinedReducer(keptState, action);

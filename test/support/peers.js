@@ -1,4 +1,4 @@
-import {selectPeersById} from '../../src/redux/radar/radarSlice';
+import {peersChanged, selectPeersById} from '../../src/redux/radar/radarSlice';
 
 /** Long enough for phones on the reliable medium to list each other, with photos. */
 export const DISCOVERY_MS = 5000;
@@ -38,5 +38,38 @@ export function buildPeer(index, lastSeenAt, cardOverrides) {
     band: 'near',
     lastSeenAt,
     isConnectable: true,
+  };
+}
+
+/** Puts `buildPeer(index, ...)` on the radar of `phone` without a radio, and returns it. */
+export function addPeer(phone, index, cardOverrides) {
+  const peer = buildPeer(index, phone.clock.getTimeMs(), cardOverrides);
+  phone.dispatch(peersChanged({updatedPeers: [peer], removedPeerIds: []}));
+  return peer;
+}
+
+/** Starts two phones that have listed each other. `peerId` is the second one's. */
+export async function addPhonePair(
+  simulation,
+  options = {},
+  otherOptions = {},
+) {
+  const phone = await simulation.addPhone(options);
+  const other = await simulation.addPhone({
+    username: 'mara_k',
+    ...otherOptions,
+  });
+  await simulation.advance(DISCOVERY_MS);
+  const [peerId] = Object.keys(phone.select(selectPeersById));
+  return {phone, other, peerId};
+}
+
+/** Returns what `receiveBuzz` takes, from `buildPerson(index)`. */
+export function buildIncomingBuzz(index, overrides = {}) {
+  return {
+    person: buildPerson(index),
+    senderTag: `tag_${index}`,
+    text: 'Hi from row 3!',
+    ...overrides,
   };
 }

@@ -6,6 +6,8 @@ const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE)/;
 /** Opens the SQLCipher file at `filePath` with the raw `key`, as the phone's driver does. */
 export function openSqlCipherFile(filePath, key) {
   const database = new Database(filePath);
+  // SQLCipher otherwise prints each expected decryption failure to stderr.
+  database.pragma('cipher_log_level = NONE');
   database.pragma(`key = "x'${key}'"`);
   return database;
 }

@@ -1,7 +1,7 @@
 import {createAction, createSlice} from '@reduxjs/toolkit';
 
 /** Resets the store; see `rootReducer`. */
-export const dataDeleted = createAction('app/dataDeleted');
+export const stateCleared = createAction('app/stateCleared');
 
 export const appSlice = createSlice({
   name: 'app',

@@ -15,7 +15,7 @@ import {detectPausedRadar} from '../radar/radarThunks';
 import {clockCheckpointRestored} from '../time/timeSlice';
 import {purgeExpiredRecords} from '../time/timeThunks';
 import {
-  dataDeleted,
+  stateCleared,
   loadingFailed,
   loadingFinished,
   loadingStarted,
@@ -26,7 +26,7 @@ function loadStoredData() {
     const account = (await database.open()) ? await getAccount(database) : null;
     if (!account) {
       // After a failed Delete all data, the store may still hold what the file no longer does.
-      dispatch(dataDeleted());
+      dispatch(stateCleared());
       return;
     }
     await failPendingBuzzes(database).catch(ignoreStorageError);
@@ -84,7 +84,7 @@ export function deleteAllData() {
       dispatch(loadingFailed());
       return;
     }
-    dispatch(dataDeleted());
+    dispatch(stateCleared());
     dispatch(loadingFinished());
   };
 }

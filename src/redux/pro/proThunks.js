@@ -37,6 +37,7 @@ function downgradeAccount() {
     }
 
     const changes = {
+      isPro: account.isPro,
       hadProAccess: false,
       activeProfileId: firstProfileId,
       isBackgroundRadarEnabled: false,
@@ -83,11 +84,17 @@ export function synchronizeProAccess() {
   };
 }
 
-export function applyEntitlement({isPro, proExpiresAt}) {
+export function applyEntitlement({isPro, proExpiresAt = null}) {
   return async dispatch => {
-    await dispatch(
-      saveAccountChanges({isPro, proExpiresAt: proExpiresAt ?? null}),
-    );
+    try {
+      await dispatch(saveAccountChanges({isPro, proExpiresAt}));
+    } catch (error) {
+      if (isPro) {
+        throw error;
+      }
+      // An expiry takes effect even if it cannot be stored; the downgrade retries the write.
+      dispatch(accountUpdated({isPro, proExpiresAt}));
+    }
     await dispatch(synchronizeProAccess());
   };
 }

@@ -10,7 +10,7 @@ import {
   normalizeProfileName,
 } from '../../domain/profile';
 import {generateSecretKey} from '../../protocol/identity';
-import {accountLoaded, selectIsAgeVerified} from '../account/accountSlice';
+import {accountUpdated, selectIsAgeVerified} from '../account/accountSlice';
 import {PRO_REQUIRED, checkProAccess} from '../pro/checkProAccess';
 import {radarDisabled} from '../radar/radarSlice';
 import {profilesLoaded, selectActiveProfile} from './profilesSlice';
@@ -46,7 +46,8 @@ function changeProfiles(change) {
       dispatch(radarDisabled());
     }
     dispatch(profilesLoaded(rows.profiles));
-    dispatch(accountLoaded(rows.account));
+    const {activeProfileId, notice} = rows.account;
+    dispatch(accountUpdated({activeProfileId, notice}));
     return result;
   };
 }

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
-import {Icon} from '../../components/Icon';
+import {SelectionMark} from '../../components/SelectionMark';
 import {SwipeableRow} from '../../components/SwipeableRow';
 import {selectNowMs} from '../../redux/time/timeSlice';
 import {formatDate} from '../shared/formatDate';
@@ -27,12 +27,7 @@ function ContactRowContent({contact, suffix, isSelected, onToggleSelection}) {
   const selectionProps = {
     role: 'checkbox',
     'aria-checked': isSelected,
-    trailing: (
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        color={isSelected ? 'primary' : 'outline'}
-      />
-    ),
+    trailing: <SelectionMark isSelected={isSelected} />,
     swipeActions: [],
     onPress: toggleSelection,
   };

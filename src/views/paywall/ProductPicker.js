@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, shadows, spacing} from '../../assets/theme';
 import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
+import {SelectionMark} from '../../components/SelectionMark';
 import {useTheme} from '../../components/ThemeProvider';
 import {Touchable} from '../../components/Touchable';
 
@@ -53,11 +53,7 @@ function ProductOption({product, isSelected, onPress}) {
           {unit}
         </AppText>
       </View>
-      <Icon
-        name={isSelected ? 'check-circle' : 'circle-outline'}
-        size={22}
-        color={isSelected ? 'primary' : 'outline'}
-      />
+      <SelectionMark isSelected={isSelected} />
     </Touchable>
   );
 }

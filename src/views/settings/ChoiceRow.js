@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
+import {SelectionMark} from '../../components/SelectionMark';
 import {ListRow} from '../../components/ListRow';
 
 /** A row that shows the chosen one of `options`, `{value, label}`, and opens a sheet to change it. */
@@ -31,13 +31,7 @@ export function ChoiceRow({icon, title, options, value, onChange}) {
                 role="radio"
                 aria-checked={option.value === value}
                 title={option.label}
-                trailing={
-                  option.value === value ? (
-                    <Icon name="check-circle" color="primary" />
-                  ) : (
-                    <Icon name="circle-outline" color="outline" />
-                  )
-                }
+                trailing={<SelectionMark isSelected={option.value === value} />}
                 onPress={() => chooseOption(option)}
               />
             ))}
