@@ -25,7 +25,10 @@ export function SwipeableRow({swipeActions, onPress, ...rowProps}) {
 
   function renderActions() {
     return (
-      <View aria-hidden={!isOpen} style={styles.actions}>
+      <View
+        aria-hidden={!isOpen}
+        style={[styles.actions, !isOpen && styles.hidden]}
+      >
         {swipeActions.map(action => (
           <SwipeAction
             key={action.name}
@@ -58,7 +61,7 @@ export function SwipeableRow({swipeActions, onPress, ...rowProps}) {
             .find(({name}) => name === nativeEvent.actionName)
             ?.onPress()
         }
-        onPress={isOpen ? () => swipeableRef.current.close() : onPress}
+        onPress={() => !isOpen && onPress()}
         {...rowProps}
       />
     </Swipeable>
@@ -86,6 +89,8 @@ function SwipeAction({action, isOpen, onPress}) {
 
 const styles = StyleSheet.create({
   actions: {flexDirection: 'row'},
+  // Covered actions would otherwise tint the row's rounded corners.
+  hidden: {opacity: 0},
   action: {
     minWidth: 80,
     alignItems: 'center',

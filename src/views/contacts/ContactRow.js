@@ -48,7 +48,6 @@ function ContactRowContent({contact, suffix, isSelected, onToggleSelection}) {
 
   return (
     <SwipeableRow
-      aria-label={`${title}, ${detail}`}
       leading={<Avatar username={username} thumb={thumb} />}
       title={title}
       onLongPress={toggleSelection}

@@ -88,7 +88,7 @@ function EncounterRowContent({encounter, suffix}) {
 
   return (
     <SwipeableRow
-      aria-label={[title, ...details, countdownLabel].join(', ')}
+      accessibilityHint={countdownLabel}
       leading={<Avatar username={card.username} thumb={card.thumb} />}
       title={title}
       subtitle={details.join(t('lists.separator'))}
