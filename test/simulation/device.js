@@ -23,6 +23,8 @@ export function createDevice({
     scan: null,
     attempt: null,
     links: new Set(),
+    // Closed links that still hold a slot of the controller.
+    closingLinkCount: 0,
     endpoints: new Set(),
     violations: [],
   };

@@ -9,16 +9,18 @@ import {ADVERTISING_PERIOD_MS, createPathTable} from './pathTable';
 
 const {advertising, scanning, transfer} = parameters;
 
-const SCAN_WINDOWS_MS = {
-  [ScanMode.FOREGROUND]: scanning.lowLatencyWindowMs,
-  [ScanMode.BACKGROUND]: scanning.lowPowerWindowMs,
-};
 const RADIO_SHARE_PER_LINK =
   transfer.connectionEventLengthMs / transfer.defaultConnectionIntervalMs;
 
 function isScanWindowOpen(scan, nowMs) {
-  const phaseMs = (nowMs - scan.startTimeMs) % scanning.intervalMs;
-  return phaseMs < SCAN_WINDOWS_MS[scan.mode];
+  const windowMs =
+    scan.mode === ScanMode.BACKGROUND
+      ? scanning.lowPowerWindowMs
+      : scanning.lowLatencyWindowMs;
+  return (
+    windowMs === scanning.intervalMs ||
+    (nowMs - scan.startTimeMs) % scanning.intervalMs < windowMs
+  );
 }
 
 /** Returns physics with the latency, loss and contention of `radio-model.json`. */
@@ -27,13 +29,11 @@ export function createCrowdPhysics({clock, model, seed, random, devices}) {
   const paths = createPathTable(devices, createSeededRandom(`paths:${seed}`));
   const slots = createLinkSlots(clock);
 
-  function getReceptionProbability({receiver, beaconSurvival}) {
-    const scanTimeRatio = Math.max(
+  /** The share of time that the links of `device` leave for scanning. */
+  function getScanTimeRatio(device) {
+    return Math.max(
       scanning.minimumRadioAvailabilityRatio,
-      1 - slots.getLinkCount(receiver) * RADIO_SHARE_PER_LINK,
-    );
-    return (
-      (1 - advertising.baseLossProbability) * beaconSurvival * scanTimeRatio
+      1 - slots.getLinkCount(device) * RADIO_SHARE_PER_LINK,
     );
   }
 
@@ -52,14 +52,19 @@ export function createCrowdPhysics({clock, model, seed, random, devices}) {
 
     propagateBeacon(sender, onReceive) {
       const nowMs = clock.getMonotonicTimeMs();
-      for (const path of paths.getPathsFrom(sender).values()) {
-        const {scan} = path.receiver;
+      const {receivers, rssis, survivals} = paths.getBeaconPaths(sender);
+      for (let index = 0; index < receivers.length; index += 1) {
+        const receiver = receivers[index];
+        const probability =
+          (1 - advertising.baseLossProbability) *
+          survivals[index] *
+          getScanTimeRatio(receiver);
         if (
-          scan &&
-          isScanWindowOpen(scan, nowMs) &&
-          sampleBoolean(random, getReceptionProbability(path))
+          receiver.scan &&
+          isScanWindowOpen(receiver.scan, nowMs) &&
+          sampleBoolean(random, probability)
         ) {
-          onReceive(path.receiver, path.rssi);
+          onReceive(receiver, rssis[index]);
         }
       }
     },

@@ -4,19 +4,13 @@ const {maximumLinkCount, disconnectDelayMs} = parameters.connection;
 
 /** Counts each controller's links. A closed link holds its slots for `disconnectDelayMs`. */
 export function createLinkSlots(clock) {
-  const closingLinkCounts = new WeakMap();
-
   function addClosingLinks({central, peripheral}, count) {
-    for (const device of [central, peripheral]) {
-      closingLinkCounts.set(
-        device,
-        (closingLinkCounts.get(device) ?? 0) + count,
-      );
-    }
+    central.closingLinkCount += count;
+    peripheral.closingLinkCount += count;
   }
 
   function getLinkCount(device) {
-    return device.links.size + (closingLinkCounts.get(device) ?? 0);
+    return device.links.size + device.closingLinkCount;
   }
 
   return {

@@ -9,7 +9,7 @@ export const ADVERTISING_PERIOD_MS =
 
 /**
  * Returns the signal paths between `devices`. A path is one direction of a pair in range:
- * - `rssi` is the smoothed signal at `receiver`, in dBm.
+ * - `rssi` is the smoothed signal at the receiver, in dBm.
  * - `interfererRatio` is the share of the room whose packets are strong enough to destroy one on
  *   this path. The others are below the capture threshold.
  * - `beaconSurvival` and `requestSurvival` are the unslotted ALOHA probabilities that no such
@@ -17,6 +17,7 @@ export const ADVERTISING_PERIOD_MS =
  */
 export function createPathTable(devices, random) {
   const noiseBySender = new WeakMap();
+  const beaconPathsBySender = new Map();
   let pathsBySender = null;
 
   function sampleNoise(shadowingDb) {
@@ -58,7 +59,6 @@ export function createPathTable(devices, random) {
       const interfererRatio = interfererCount / signals.length;
       const collisionsPerMs = packetsPerMs * interfererRatio;
       pathsBySender.get(sender).set(receiver, {
-        receiver,
         rssi,
         interfererRatio,
         beaconSurvival: Math.exp(
@@ -90,12 +90,29 @@ export function createPathTable(devices, random) {
     return pathsBySender.get(sender);
   }
 
+  /** Returns the paths from `sender` as parallel arrays, for the loop that runs at every beacon. */
+  function getBeaconPaths(sender) {
+    if (!beaconPathsBySender.has(sender)) {
+      const paths = getPathsFrom(sender);
+      beaconPathsBySender.set(sender, {
+        receivers: [...paths.keys()],
+        rssis: Float64Array.from(paths.values(), path => path.rssi),
+        survivals: Float64Array.from(
+          paths.values(),
+          path => path.beaconSurvival,
+        ),
+      });
+    }
+    return beaconPathsBySender.get(sender);
+  }
+
   return {
-    getPathsFrom,
+    getBeaconPaths,
     /** Returns undefined if the devices are out of range or one was removed. */
     getPath: (sender, receiver) => getPathsFrom(sender)?.get(receiver),
     invalidatePaths() {
       pathsBySender = null;
+      beaconPathsBySender.clear();
     },
   };
 }
