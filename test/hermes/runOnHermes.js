@@ -61,7 +61,7 @@ function compileForHermes(entryPath) {
  * that its entry file passes to `runMain`. Throws if that function fails or never settles.
  */
 function runOnHermes(bytecodePath) {
-  const output = runHermes([bytecodePath]).trim();
+  const output = runHermes(['-Xmicrotask-queue', bytecodePath]).trim();
   if (output === '') {
     throw new Error(`${bytecodePath} exited with a pending promise`);
   }
