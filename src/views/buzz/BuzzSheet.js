@@ -5,6 +5,7 @@ import {Button} from '../../components/Button';
 import {Chip, ChipRow} from '../../components/Chip';
 import {Notice} from '../../components/Notice';
 import {TextField} from '../../components/TextField';
+import {useTheme} from '../../components/ThemeProvider';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {getSharedInterests} from '../../domain/interests';
 import {MAX_BUZZ_LENGTH, MAX_BUZZES_PER_HOUR} from '../../domain/limits';
@@ -32,11 +33,19 @@ function buildPresets(sharedInterestId, t) {
 }
 
 /** Composes a buzz to the owner of `card`. `composer` comes from `useBuzzComposer`. */
-export function BuzzSheet({card, isReachable, composer}) {
+export function BuzzSheet({card, composer}) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const ownInterests = useSelector(selectOwnInterests);
-  const {draft, isSending, refusal, closeSheet, changeDraft, sendText} =
-    composer;
+  const {
+    isReachable,
+    draft,
+    isSending,
+    refusal,
+    closeSheet,
+    changeDraft,
+    sendText,
+  } = composer;
   const presets = buildPresets(
     getSharedInterests(card.interests, ownInterests)[0],
     t,
@@ -45,6 +54,22 @@ export function BuzzSheet({card, isReachable, composer}) {
   const error = isReachable ? refusal?.error : 'out_of_range';
   const canSend = isReachable && !isSending;
   useAnnouncement(isSending ? t('buzz.statuses.sent') : null);
+
+  // With large text these would push the input out of view, so they follow it.
+  const presetChips = (
+    <ChipRow role="radiogroup" aria-label={t('buzz.presets.label')}>
+      {presets.map(preset => (
+        <Chip
+          key={preset}
+          role="radio"
+          label={preset}
+          isSelected={preset === text}
+          disabled={isSending}
+          onPress={() => changeDraft(preset)}
+        />
+      ))}
+    </ChipRow>
+  );
 
   return (
     <BottomSheet
@@ -71,18 +96,7 @@ export function BuzzSheet({card, isReachable, composer}) {
           })}
         />
       )}
-      <ChipRow role="radiogroup" aria-label={t('buzz.presets.label')}>
-        {presets.map(preset => (
-          <Chip
-            key={preset}
-            role="radio"
-            label={preset}
-            isSelected={preset === text}
-            disabled={isSending}
-            onPress={() => changeDraft(preset)}
-          />
-        ))}
-      </ChipRow>
+      {!isLargeText && presetChips}
       <TextField
         label={t('buzz.message')}
         value={text}
@@ -98,6 +112,7 @@ export function BuzzSheet({card, isReachable, composer}) {
         onChangeText={changeDraft}
         onSubmitEditing={() => canSend && sendText(text)}
       />
+      {isLargeText && presetChips}
     </BottomSheet>
   );
 }

@@ -1,20 +1,27 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {shallowEqual, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {radius, shadows, spacing} from '../../assets/theme';
 import {AppText} from '../../components/AppText';
 import {Section} from '../../components/Section';
 import {useTheme} from '../../components/ThemeProvider';
 import {selectRecentBuzzes} from '../../redux/buzzes/buzzesSlice';
+import {markBuzzesRead} from '../../redux/buzzes/receiveBuzz';
+import {selectIsForeground} from '../../redux/device/deviceSlice';
+import {ignoreStorageError} from '../../redux/ignoreStorageError';
 import {BuzzStatus} from './BuzzStatus';
-import {useMarkBuzzesRead} from './useMarkBuzzesRead';
 
 const MAX_BUZZ_COUNT = 3;
 
-/** The latest buzzes to and from `peerId`, oldest first. Renders nothing without any. */
+/** The latest buzzes to and from `peerId`, oldest first. Seeing them marks them as read. */
 export function PeerBuzzes({peerId}) {
   const {t} = useTranslation();
+  const dispatch = useDispatch();
   const {colors} = useTheme();
+  const isFocused = useIsFocused();
+  const isForeground = useSelector(selectIsForeground);
   const buzzes = useSelector(
     state =>
       selectRecentBuzzes(state)
@@ -23,7 +30,12 @@ export function PeerBuzzes({peerId}) {
         .reverse(),
     shallowEqual,
   );
-  useMarkBuzzesRead(peerId);
+
+  useEffect(() => {
+    if (isFocused && isForeground && buzzes.some(buzz => !buzz.isRead)) {
+      dispatch(markBuzzesRead(peerId)).catch(ignoreStorageError);
+    }
+  }, [buzzes, dispatch, isFocused, isForeground, peerId]);
 
   if (buzzes.length === 0) {
     return null;

@@ -1,8 +1,8 @@
-import {useNavigation} from '@react-navigation/native';
-import {memo, useState} from 'react';
+import {useFocusEffect, useNavigation} from '@react-navigation/native';
+import {memo, useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList, StyleSheet, View} from 'react-native';
-import {shallowEqual, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 import {radius, shadows, spacing} from '../../assets/theme';
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
@@ -13,15 +13,14 @@ import {Screen, useBottomInset} from '../../components/Screen';
 import {useTheme} from '../../components/ThemeProvider';
 import {Touchable} from '../../components/Touchable';
 import {selectRecentBuzzes} from '../../redux/buzzes/buzzesSlice';
+import {markBuzzesRead} from '../../redux/buzzes/receiveBuzz';
+import {ignoreStorageError} from '../../redux/ignoreStorageError';
 import {BuzzStatus} from './BuzzStatus';
-import {useMarkBuzzesRead} from './useMarkBuzzesRead';
 
 const BuzzRow = memo(function BuzzRow({buzz}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {colors, isLargeText} = useTheme();
-  // Opening the screen marks every buzz as read; the mark stays for this visit.
-  const [isNew] = useState(!buzz.isRead);
   const {username, thumb} = buzz.card;
 
   return (
@@ -37,7 +36,7 @@ const BuzzRow = memo(function BuzzRow({buzz}) {
               ? username
               : t('buzz.recent.recipient', {username})}
           </AppText>
-          {isNew && (
+          {!buzz.isRead && (
             <Pill label={t('buzz.recent.new')} variant="tonal" isSmall />
           )}
         </View>
@@ -54,9 +53,17 @@ function renderBuzz({item}) {
 
 export function RecentBuzzesScreen({navigation}) {
   const {t} = useTranslation();
+  const dispatch = useDispatch();
   const bottomInset = useBottomInset();
   const buzzes = useSelector(selectRecentBuzzes, shallowEqual);
-  useMarkBuzzesRead();
+
+  // Buzzes are marked as read on leaving, so the new ones stand out during the visit.
+  useFocusEffect(
+    useCallback(
+      () => () => dispatch(markBuzzesRead()).catch(ignoreStorageError),
+      [dispatch],
+    ),
+  );
 
   return (
     <Screen

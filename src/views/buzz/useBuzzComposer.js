@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {useSnackbar} from '../../components/SnackbarProvider';
 import {sendBuzz} from '../../redux/buzzes/sendBuzz';
 import {triggerHaptic} from '../../redux/device/deviceThunks';
+import {selectPeer} from '../../redux/radar/radarSlice';
 import {useSafeDispatch} from '../shared/useSafeDispatch';
 
 /**
@@ -16,6 +18,9 @@ export function useBuzzComposer({peerId, card}) {
   const navigation = useNavigation();
   const dispatchSafely = useSafeDispatch();
   const showSnackbar = useSnackbar();
+  const isReachable = useSelector(
+    state => selectPeer(state, peerId)?.isConnectable ?? false,
+  );
   const [isOpen, setIsOpen] = useState(false);
   const [draft, setDraft] = useState(null);
   const [isSending, setIsSending] = useState(false);
@@ -64,6 +69,7 @@ export function useBuzzComposer({peerId, card}) {
   }
 
   return {
+    isReachable,
     isOpen,
     draft,
     isSending,

@@ -17,7 +17,9 @@ import {getSharedInterests, isKnownInterest} from '../../domain/interests';
 import {selectBlocks} from '../../redux/blocks/blocksSlice';
 import {selectOwnInterests} from '../../redux/radar/peerSelectors';
 import {BuzzButton} from '../buzz/BuzzButton';
+import {BuzzSheet} from '../buzz/BuzzSheet';
 import {PeerBuzzes} from '../buzz/PeerBuzzes';
+import {useBuzzComposer} from '../buzz/useBuzzComposer';
 import {FieldList} from '../shared/FieldList';
 import {BlockDialog} from './BlockDialog';
 import {PeerHero} from './PeerHero';
@@ -42,22 +44,36 @@ export function PeerDetailScreen({navigation, route}) {
   }, [isBlocked, isFocused, navigation]);
 
   const header = <Header onBack={navigation.goBack} />;
-  if (!person) {
+  if (person) {
     return (
-      <Screen header={header}>
-        {isLoading ? (
-          <Spinner size="large" style={styles.centered} />
-        ) : (
-          <EmptyState
-            icon="account-question-outline"
-            title={t('peer.missing.title')}
-            message={t('peer.missing.message')}
-            style={styles.centered}
-          />
-        )}
-      </Screen>
+      <PersonDetail
+        header={header}
+        person={person}
+        isFromHistory={isFromHistory}
+      />
     );
   }
+  return (
+    <Screen header={header}>
+      {isLoading ? (
+        <Spinner size="large" style={styles.centered} />
+      ) : (
+        <EmptyState
+          icon="account-question-outline"
+          title={t('peer.missing.title')}
+          message={t('peer.missing.message')}
+          style={styles.centered}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function PersonDetail({header, person, isFromHistory}) {
+  const {t} = useTranslation();
+  const {peerId, card} = person;
+  const composer = useBuzzComposer(person);
+
   return (
     <Screen
       header={header}
@@ -65,15 +81,15 @@ export function PeerDetailScreen({navigation, route}) {
       footer={
         <ButtonRow>
           <SaveContactButton peerId={peerId} isFromHistory={isFromHistory} />
-          <BuzzButton key={peerId} person={person} />
+          <BuzzButton composer={composer} />
         </ButtonRow>
       }
     >
       <PeerBuzzes peerId={peerId} />
-      <InterestSections interestIds={person.card.interests} />
+      <InterestSections interestIds={card.interests} />
       <Section title={t('peer.links')}>
-        {person.card.fields.length > 0 ? (
-          <FieldList fields={person.card.fields} />
+        {card.fields.length > 0 ? (
+          <FieldList fields={card.fields} />
         ) : (
           <AppText color="textSecondary" style={styles.noLinks}>
             {t('peer.noLinks')}
@@ -81,6 +97,7 @@ export function PeerDetailScreen({navigation, route}) {
         )}
       </Section>
       <BlockButton person={person} />
+      {composer.isOpen && <BuzzSheet card={card} composer={composer} />}
     </Screen>
   );
 }

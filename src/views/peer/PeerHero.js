@@ -7,13 +7,18 @@ import {Avatar} from '../../components/Avatar';
 import {Hero} from '../../components/Hero';
 import {useTheme} from '../../components/ThemeProvider';
 import {selectPeerRow} from '../../redux/radar/peerSelectors';
+import {selectIsRadarRunning} from '../../redux/radar/radarStatusSelectors';
 import {selectNowMs} from '../../redux/time/timeSlice';
 import {formatAge} from './formatAge';
 import {SignalBars} from './SignalBars';
 
-function formatPresence(row, ageMs, t) {
+function formatPresence({row, ageMs, isRadarRunning}, t) {
   if (!row) {
-    return t('peer.presence.outOfRange', {age: formatAge(ageMs, t)});
+    // With the radar off, nothing is known about their range.
+    const key = isRadarRunning
+      ? 'peer.presence.outOfRange'
+      : 'peer.presence.lastSeen';
+    return t(key, {age: formatAge(ageMs, t)});
   }
   const band = t(`peer.bands.${row.band}`);
   return row.secondsSinceSeen === 0
@@ -27,6 +32,7 @@ export function PeerHero({person}) {
   const {isLargeText} = useTheme();
   const {peerId, card, lastSeenAt} = person;
   const row = useSelector(state => selectPeerRow(state, peerId), shallowEqual);
+  const isRadarRunning = useSelector(selectIsRadarRunning);
   const nowMs = useSelector(selectNowMs);
 
   return (
@@ -59,9 +65,14 @@ export function PeerHero({person}) {
           isCentered
           style={styles.presenceText}
         >
-          {formatPresence(row, nowMs - lastSeenAt, t)}
+          {formatPresence({row, ageMs: nowMs - lastSeenAt, isRadarRunning}, t)}
         </AppText>
       </View>
+      {row?.isConnectable === false && (
+        <AppText variant="secondary" color="onHeader" isCentered>
+          {t('peer.presence.notConnectable')}
+        </AppText>
+      )}
     </Hero>
   );
 }

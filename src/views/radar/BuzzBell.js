@@ -53,8 +53,8 @@ export function BuzzBell() {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: spacing.tiny,
-    right: 2,
+    top: 6,
+    right: 6,
     minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: spacing.tiny,

@@ -13,18 +13,20 @@ function getRowKey(peerId) {
   return peerId;
 }
 
-/** The virtualized rows of `peerIds`. `onTouchingChange` reports whether a finger is on them. */
+/** The virtualized rows of `peerIds`. The two change callbacks report whether a finger is on them. */
 export function PeerList({
+  ref,
   peerIds,
   header,
   canBounce,
   onScroll,
-  onTouchingChange,
+  onPressingChange,
+  onDraggingChange,
 }) {
   const dispatch = useDispatch();
   const renderRow = useCallback(
-    ({item}) => <PeerRow peerId={item} onTouchingChange={onTouchingChange} />,
-    [onTouchingChange],
+    ({item}) => <PeerRow peerId={item} onPressingChange={onPressingChange} />,
+    [onPressingChange],
   );
   const reportVisibleRows = useCallback(
     ({viewableItems}) =>
@@ -34,6 +36,7 @@ export function PeerList({
 
   return (
     <Animated.FlatList
+      ref={ref}
       data={peerIds}
       keyExtractor={getRowKey}
       renderItem={renderRow}
@@ -45,8 +48,8 @@ export function PeerList({
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={reportVisibleRows}
       onScroll={onScroll}
-      onScrollBeginDrag={() => onTouchingChange(true)}
-      onScrollEndDrag={() => onTouchingChange(false)}
+      onScrollBeginDrag={() => onDraggingChange(true)}
+      onScrollEndDrag={() => onDraggingChange(false)}
       bounces={canBounce}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {spacing} from '../../assets/theme';
 import {AppText} from '../../components/AppText';
@@ -17,9 +17,11 @@ import {
 
 const ORDERS = ['nearest', 'in_common'];
 
+/** Fits a three-digit count beside the controls, so a growing count never wraps and moves the rows. */
+const MIN_SINGLE_LINE_WIDTH = 375;
+
 /** The count, order and search of the list. `onRefreshOrder`, unless null, adds a button for it. */
 export function PeerListToolbar({
-  hasRows,
   isSearchOpen,
   onOpenSearch,
   onCloseSearch,
@@ -27,50 +29,38 @@ export function PeerListToolbar({
 }) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const {width, fontScale} = useWindowDimensions();
   const count = useSelector(state => selectNearbyPeerIds(state).length);
-  const selectedOrder = useSelector(selectRadarOrder);
   const query = useSelector(selectRadarQuery);
+  const isSingleLine =
+    width / fontScale >= MIN_SINGLE_LINE_WIDTH && !onRefreshOrder;
 
-  if (!hasRows && !isSearchOpen) {
-    return null;
-  }
   return (
     <View style={styles.toolbar}>
       <View style={styles.line}>
-        <AppText role="heading" variant="heading" style={styles.count}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          style={styles.count}
+        >
           {t('radar.nearbyCount', {count})}
         </AppText>
-        <ChipRow style={styles.controls}>
-          <ChipRow
-            role="radiogroup"
-            aria-label={t('radar.order.label')}
-            style={styles.orders}
-          >
-            {ORDERS.map(order => (
-              <Chip
-                key={order}
-                role="radio"
-                label={t(`radar.order.${order}`)}
-                isSelected={order === selectedOrder}
-                onPress={() => dispatch(radarOrderChanged(order))}
-              />
-            ))}
-          </ChipRow>
-          {onRefreshOrder && (
-            <IconButton
-              icon="refresh"
-              label={t('radar.order.refresh')}
-              variant="muted"
-              onPress={onRefreshOrder}
-            />
-          )}
+        {isSingleLine && <OrderChips />}
+        {onRefreshOrder && (
           <IconButton
-            icon={isSearchOpen ? 'close' : 'magnify'}
-            label={t(isSearchOpen ? 'radar.search.close' : 'radar.search.open')}
+            icon="refresh"
+            label={t('radar.order.refresh')}
             variant="muted"
-            onPress={isSearchOpen ? onCloseSearch : onOpenSearch}
+            onPress={onRefreshOrder}
           />
-        </ChipRow>
+        )}
+        <IconButton
+          icon={isSearchOpen ? 'close' : 'magnify'}
+          label={t(isSearchOpen ? 'radar.search.close' : 'radar.search.open')}
+          variant="muted"
+          onPress={isSearchOpen ? onCloseSearch : onOpenSearch}
+        />
       </View>
       {isSearchOpen && (
         <SearchField
@@ -82,15 +72,44 @@ export function PeerListToolbar({
           onChangeText={text => dispatch(radarQueryChanged(text))}
         />
       )}
+      {!isSingleLine && <OrderChips />}
     </View>
+  );
+}
+
+function OrderChips() {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const selectedOrder = useSelector(selectRadarOrder);
+
+  return (
+    <ChipRow
+      role="radiogroup"
+      aria-label={t('radar.order.label')}
+      style={styles.orders}
+    >
+      {ORDERS.map(order => (
+        <Chip
+          key={order}
+          role="radio"
+          label={t(`radar.order.${order}`)}
+          isSelected={order === selectedOrder}
+          onPress={() => dispatch(radarOrderChanged(order))}
+        />
+      ))}
+    </ChipRow>
   );
 }
 
 const styles = StyleSheet.create({
   toolbar: {gap: spacing.tiny, paddingVertical: spacing.tiny},
-  line: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center'},
-  count: {flexGrow: 1},
   // The negative margin aligns the last button's circle, not its touch target, with the rows.
-  controls: {flexShrink: 1, columnGap: 2, marginRight: -spacing.tiny},
-  orders: {flexShrink: 1, columnGap: 6},
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    marginRight: -spacing.tiny,
+  },
+  count: {flex: 1},
+  orders: {columnGap: 6},
 });

@@ -8,6 +8,7 @@ import {selectRadarProblem} from '../../redux/radar/radarStatusSelectors';
 const ICONS = {
   off: 'account-search-outline',
   searching: 'radar',
+  waiting: 'bluetooth-connect',
   noMatch: 'magnify',
 };
 
@@ -16,10 +17,14 @@ function selectEmptyReason(state) {
   if (selectNearbyPeerIds(state).length > 0) {
     return 'noMatch';
   }
-  if (selectRadarProblem(state) !== null) {
+  const problem = selectRadarProblem(state);
+  if (problem !== null && problem !== 'bluetooth_off') {
     return null;
   }
-  return selectIsRadarEnabled(state) ? 'searching' : 'off';
+  if (!selectIsRadarEnabled(state)) {
+    return 'off';
+  }
+  return problem === null ? 'searching' : 'waiting';
 }
 
 export function RadarEmptyState() {

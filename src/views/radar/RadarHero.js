@@ -1,86 +1,96 @@
 import {StyleSheet, View} from 'react-native';
-import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Animated, {interpolate, useAnimatedStyle} from 'react-native-reanimated';
 import {radius, spacing} from '../../assets/theme';
 import {HeaderGradient} from '../../components/Hero';
 import {useTheme} from '../../components/ThemeProvider';
 import {DIAL_AREA_HEIGHT} from './dialLayout';
 import {PeerDial} from './PeerDial';
-import {RadarSwitch} from './RadarSwitch';
 
-/**
- * The colored block with the switch. With `collapsingHeader`, from `useCollapsingHeader`, it also
- * holds the dial, floats over the list and collapses to the switch.
- */
-export function RadarHero({collapsingHeader}) {
+/** The colored block around `children`, the switch, where there is no room for the dial. */
+export function CompactHero({children}) {
   const {colors} = useTheme();
 
-  if (collapsingHeader) {
-    return <CollapsingHero {...collapsingHeader} />;
-  }
   return (
-    <View style={[styles.hero, {backgroundColor: colors.header}]}>
-      <View style={styles.switchArea}>
-        <RadarSwitch />
-      </View>
+    <View
+      style={[
+        styles.rounded,
+        styles.switchArea,
+        {backgroundColor: colors.header},
+      ]}
+    >
+      {children}
     </View>
   );
 }
 
-function CollapsingHero({offset, isCollapsed, handleLayout}) {
-  const heroStyle = useAnimatedStyle(() => ({
+/**
+ * The dial above `children`, the switch. It floats over the list and collapses to the switch.
+ * `collapse` comes from `useHeaderCollapse`.
+ */
+export function CollapsingHero({collapse, children}) {
+  const {offset, isCollapsed, handleLayout} = collapse;
+  const backdropStyle = useAnimatedStyle(() => ({
     transform: [{translateY: -offset.get()}],
   }));
-  // The gradient stays in place on screen, so it always starts at the title bar's color.
+  const switchStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: -offset.get()}],
+  }));
+  // The gradient stays still on screen, so it always starts at the title bar's color.
   const gradientStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.get()}],
   }));
   const dialStyle = useAnimatedStyle(() => {
     const visibleRatio = 1 - offset.get() / DIAL_AREA_HEIGHT;
     return {
-      opacity: visibleRatio,
+      opacity: interpolate(visibleRatio, [0.2, 0.7], [0, 1], 'clamp'),
       transform: [{translateY: offset.get() / 2}, {scale: visibleRatio}],
     };
   });
 
   return (
-    <Animated.View
-      onLayout={handleLayout}
-      style={[styles.hero, styles.floating, heroStyle]}
-    >
-      <Animated.View style={[styles.gradient, gradientStyle]}>
-        <HeaderGradient />
+    <View onLayout={handleLayout} style={styles.frame}>
+      <Animated.View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.rounded,
+          styles.backdrop,
+          backdropStyle,
+        ]}
+      >
+        <Animated.View style={[StyleSheet.absoluteFill, gradientStyle]}>
+          <HeaderGradient />
+        </Animated.View>
+        <Animated.View style={[styles.dial, dialStyle]}>
+          <PeerDial isHidden={isCollapsed} />
+        </Animated.View>
       </Animated.View>
-      <Animated.View style={[styles.dial, dialStyle]}>
-        <PeerDial isHidden={isCollapsed} />
+      <Animated.View style={[styles.switchArea, switchStyle]}>
+        {children}
       </Animated.View>
-      <View collapsable={false} style={styles.switchArea}>
-        <RadarSwitch />
-      </View>
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    borderBottomLeftRadius: radius.sheet,
-    borderBottomRightRadius: radius.sheet,
-    overflow: 'hidden',
-  },
   // A drag on the dial reaches the list below. The switch area shields the rows that it covers.
-  floating: {
+  frame: {
     position: 'absolute',
     top: 0,
     left: 0,
     right: 0,
     zIndex: 1,
+    paddingTop: DIAL_AREA_HEIGHT,
     pointerEvents: 'box-none',
   },
-  gradient: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+  backdrop: {overflow: 'hidden', pointerEvents: 'none'},
+  rounded: {
+    borderBottomLeftRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
   dial: {
     height: DIAL_AREA_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'none',
   },
   switchArea: {
     paddingHorizontal: spacing.medium,

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -19,7 +18,6 @@ import {
   selectRadarProblem,
 } from '../../redux/radar/radarStatusSelectors';
 import {enableRadar} from '../../redux/radar/radarThunks';
-import {FirstBroadcastSheet} from './FirstBroadcastSheet';
 
 function selectStatus(state) {
   if (!selectIsRadarEnabled(state)) {
@@ -31,15 +29,14 @@ function selectStatus(state) {
   return selectRadarProblem(state) === 'cannot_advertise' ? 'limited' : 'on';
 }
 
-/** The main switch, with who can see the user. Its first use shows the card preview. */
-export function RadarSwitch() {
+/** The main switch, with who can see the user. Its first use calls `onConfirmationRequired`. */
+export function RadarSwitch({onConfirmationRequired}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const {colors} = useTheme();
   const status = useSelector(selectStatus);
   const username = useSelector(state => selectOwnCard(state)?.username);
-  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const isOn = status !== 'off';
   const visibility = t(`radar.status.${status}.visibility`, {username});
 
@@ -51,36 +48,31 @@ export function RadarSwitch() {
     }
     const {error} = dispatch(enableRadar());
     if (error === 'confirmation_required') {
-      setIsPreviewOpen(true);
+      onConfirmationRequired();
     } else if (error === 'age_unverified') {
       navigation.navigate('AgeCheck');
     }
   }
 
   return (
-    <>
-      <Touchable
-        role="switch"
-        aria-label={t('radar.title')}
-        aria-checked={isOn}
-        accessibilityHint={visibility}
-        onPress={toggleRadar}
-        style={[styles.pill, {backgroundColor: colors.surface}]}
-      >
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">
-            {t(`radar.status.${status}.title`)}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {visibility}
-          </AppText>
-        </View>
-        <SwitchTrack isOn={isOn} />
-      </Touchable>
-      {isPreviewOpen && (
-        <FirstBroadcastSheet onClose={() => setIsPreviewOpen(false)} />
-      )}
-    </>
+    <Touchable
+      role="switch"
+      aria-label={t('radar.title')}
+      aria-checked={isOn}
+      accessibilityHint={visibility}
+      onPress={toggleRadar}
+      style={[styles.pill, {backgroundColor: colors.surface}]}
+    >
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">
+          {t(`radar.status.${status}.title`)}
+        </AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {visibility}
+        </AppText>
+      </View>
+      <SwitchTrack isOn={isOn} />
+    </Touchable>
   );
 }
 

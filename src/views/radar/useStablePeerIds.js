@@ -21,7 +21,8 @@ function appendNewIds(shownIds, listedIds) {
 export function useStablePeerIds(isScrolled) {
   const listedIds = useSelector(selectListedPeerIds);
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
-  const [isTouching, setIsTouching] = useState(false);
+  const [isPressing, setIsPressing] = useState(false);
+  const [isDragging, setIsDragging] = useState(false);
   const [refreshCount, setRefreshCount] = useState(0);
   const criteria = {
     order: useSelector(selectRadarOrder),
@@ -33,7 +34,8 @@ export function useStablePeerIds(isScrolled) {
   const [shown, setShown] = useState({peerIds: listedIds, criteria});
 
   const hasSameCriteria = shallowEqual(criteria, shown.criteria);
-  const isHeld = isTouching || isScrolled || isScreenReaderEnabled;
+  const isHeld =
+    isPressing || isDragging || isScrolled || isScreenReaderEnabled;
   const peerIds =
     isHeld && hasSameCriteria
       ? appendNewIds(shown.peerIds, listedIds)
@@ -44,7 +46,8 @@ export function useStablePeerIds(isScrolled) {
 
   return {
     peerIds,
-    setIsTouching,
+    setIsPressing,
+    setIsDragging,
     refreshOrder: isScreenReaderEnabled
       ? () => setRefreshCount(refreshCount + 1)
       : null,

@@ -15,11 +15,11 @@ const ESTIMATED_HEIGHT = DIAL_AREA_HEIGHT + 80;
 /**
  * Follows the list's scroll position on the UI thread. `offset` is the shared distance, in dp, by
  * which the header has collapsed. `isCollapsed` is true once the list has scrolled past the dial,
- * or at all without `hasDial`. `height` is the expanded height that `handleLayout` measured.
+ * or at all without `hasDial`. `handleLayout` measures `expandedHeight`.
  */
-export function useCollapsingHeader(hasDial) {
+export function useHeaderCollapse(hasDial) {
   const maxOffset = hasDial ? DIAL_AREA_HEIGHT : 0;
-  const [height, setHeight] = useState(ESTIMATED_HEIGHT);
+  const [expandedHeight, setExpandedHeight] = useState(ESTIMATED_HEIGHT);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const scrollY = useSharedValue(0);
   const offset = useDerivedValue(() => clamp(scrollY.get(), 0, maxOffset));
@@ -38,9 +38,9 @@ export function useCollapsingHeader(hasDial) {
 
   return {
     offset,
-    height,
+    expandedHeight,
     isCollapsed,
     handleScroll,
-    handleLayout: event => setHeight(event.nativeEvent.layout.height),
+    handleLayout: event => setExpandedHeight(event.nativeEvent.layout.height),
   };
 }
