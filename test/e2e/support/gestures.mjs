@@ -1,6 +1,6 @@
 const LONG_PRESS_DURATION_MS = 800;
 const SWIPE_DISTANCE_PX = 150;
-const SWIPE_STEP_COUNT = 15;
+const SWIPE_STEP_COUNT = 10;
 
 export function longPress(locator) {
   return locator.click({delay: LONG_PRESS_DURATION_MS});
