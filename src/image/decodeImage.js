@@ -26,8 +26,7 @@ export function decodeImage(bytes) {
     return {error: 'too_large'};
   }
   try {
-    const result = decoder.decode(bytes, MAX_PIXEL_COUNT);
-    return result.image?.data.length === 0 ? {error: 'corrupt'} : result;
+    return decoder.decode(bytes, MAX_PIXEL_COUNT);
   } catch {
     return {error: 'corrupt'};
   }

@@ -10,6 +10,9 @@ export function decodeJpeg(bytes, maxPixelCount) {
       useTArray: true,
       maxResolutionInMP: maxPixelCount / 1e6,
     });
+    if (data.length === 0) {
+      return {error: 'corrupt'};
+    }
     // `exifBuffer` starts with one padding byte before the TIFF header.
     const orientation = readExifOrientation(exifBuffer?.subarray(1));
     return {image: {data, width, height, rowLength: width, orientation}};

@@ -4,7 +4,7 @@ import {readExifOrientation} from './exifOrientation';
 
 export const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 
-const PIXEL_CHUNK_TYPES = ['IHDR', 'PLTE', 'tRNS', 'IDAT', 'IEND'];
+const PIXEL_CHUNK_TYPES = ['PLTE', 'tRNS', 'IDAT', 'IEND'];
 const CHUNK_HEADER_BYTES = 8;
 const CHUNK_CRC_BYTES = 4;
 const CHANNEL_COUNT_BY_COLOR_TYPE = {0: 1, 2: 3, 3: 1, 4: 2, 6: 4};
@@ -46,10 +46,12 @@ function compositeOverWhite(data) {
 
 /** Returns the result of `decodeImage` for a PNG file. Throws if `bytes` is malformed. */
 export function decodePng(bytes, maxPixelCount) {
-  const chunks = readChunks(Buffer.from(bytes));
-  const findChunkData = type => chunks.find(chunk => chunk.type === type)?.data;
-  const width = findChunkData('IHDR').readUInt32BE(0);
-  const height = findChunkData('IHDR').readUInt32BE(4);
+  const [header, ...chunks] = readChunks(Buffer.from(bytes));
+  const width = header.data.readUInt32BE(0);
+  const height = header.data.readUInt32BE(4);
+  if (header.type !== 'IHDR' || width * height === 0) {
+    return {error: 'corrupt'};
+  }
   if (width * height > maxPixelCount) {
     return {error: 'too_large'};
   }
@@ -62,6 +64,7 @@ export function decodePng(bytes, maxPixelCount) {
   const png = UPNG.decode(
     Buffer.concat([
       Buffer.from(PNG_SIGNATURE),
+      header.bytes,
       ...pixelChunks.map(chunk => chunk.bytes),
     ]),
   );
@@ -79,6 +82,7 @@ export function decodePng(bytes, maxPixelCount) {
   );
   compositeOverWhite(data);
 
-  const orientation = readExifOrientation(findChunkData('eXIf'));
+  const exifChunk = chunks.find(chunk => chunk.type === 'eXIf');
+  const orientation = readExifOrientation(exifChunk?.data);
   return {image: {data, width, height, rowLength, orientation}};
 }

@@ -16,6 +16,7 @@ import {
   STORED_COLORS_BY_ORIENTATION,
   UPRIGHT_COLORS,
 } from '../image/imageFixtures';
+import {replayVectors} from '../protocol/replayVectors';
 import {runMain} from './runMain';
 
 // Each function returns `[{name, actual, expected}]`; `scripts/testOnHermes.mjs` compares them.
@@ -89,6 +90,7 @@ function runThumbnailCases() {
 }
 
 runMain(async () => ({
+  'wire vectors': replayVectors(),
   'field cases': runFieldCases(),
   'text cases': runTextCases(),
   thumbnails: await runThumbnailCases(),

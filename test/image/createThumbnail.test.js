@@ -227,7 +227,10 @@ describe('refusals', () => {
     ['an empty file', new Uint8Array()],
     ['a truncated JPEG', quadrantJpeg.slice(0, -100)],
     ['a truncated PNG', quadrantPng.slice(0, -20)],
-    ['a PNG without pixels', assemblePng({width: 0, height: 0, rows: []})],
+    [
+      'a PNG with empty rows',
+      assemblePng({width: 0, height: 2 ** 31, rows: []}),
+    ],
     [
       'a PNG with missing rows',
       assemblePng({width: 2, height: 3, rows: [[0, 0]]}),
