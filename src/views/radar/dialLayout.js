@@ -1,3 +1,5 @@
+import {shallowEqual} from 'react-redux';
+
 export const DIAL_SIZE = 212;
 
 /** The dial, and the avatars that overhang its outer ring. */
@@ -19,14 +21,29 @@ function getSeed(peerId) {
   return parseInt(peerId.slice(0, 6), 16);
 }
 
-function findFreeSlot(markers, {peerId, band}) {
-  const takenSlots = markers
-    .filter(marker => marker.band === band)
-    .map(marker => marker.slot);
+function findFreeSlot(ringMarkers, peerId) {
   return Array.from(
     {length: SLOTS_PER_RING},
     (_, index) => (getSeed(peerId) + index) % SLOTS_PER_RING,
-  ).find(slot => !takenSlots.includes(slot));
+  ).find(slot => ringMarkers.every(marker => marker.slot !== slot));
+}
+
+function assignRingSlots(previousMarkers, peers, band) {
+  const peerIds = peers
+    .filter(peer => peer.band === band)
+    .map(peer => peer.peerId);
+  const markers = previousMarkers.filter(
+    marker => marker.band === band && peerIds.includes(marker.peerId),
+  );
+  for (const peerId of peerIds) {
+    if (markers.length === SLOTS_PER_RING) {
+      break;
+    }
+    if (markers.every(marker => marker.peerId !== peerId)) {
+      markers.push({peerId, band, slot: findFreeSlot(markers, peerId)});
+    }
+  }
+  return markers;
 }
 
 /**
@@ -35,21 +52,10 @@ function findFreeSlot(markers, {peerId, band}) {
  * first of `peers`. Returns `previousMarkers` itself when nothing changed.
  */
 export function assignDialSlots(previousMarkers, peers) {
-  const bandsById = new Map(peers.map(peer => [peer.peerId, peer.band]));
-  const keptMarkers = previousMarkers.filter(
-    marker => bandsById.get(marker.peerId) === marker.band,
+  const markers = Object.keys(RINGS).flatMap(band =>
+    assignRingSlots(previousMarkers, peers, band),
   );
-  const markers = [...keptMarkers];
-  for (const {peerId, band} of peers) {
-    const slot = findFreeSlot(markers, {peerId, band});
-    if (slot !== undefined && !markers.some(other => other.peerId === peerId)) {
-      markers.push({peerId, band, slot});
-    }
-  }
-  const isUnchanged =
-    keptMarkers.length === previousMarkers.length &&
-    markers.length === previousMarkers.length;
-  return isUnchanged ? previousMarkers : markers;
+  return shallowEqual(markers, previousMarkers) ? previousMarkers : markers;
 }
 
 /** Returns the props of a `RadarMarker`. The angle is arbitrary: Bluetooth gives no direction. */
