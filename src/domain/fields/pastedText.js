@@ -20,6 +20,8 @@ const ENCLOSING_PAIRS = new Set([
   '《》',
 ]);
 const SENTENCE_PUNCTUATION = new Set('.,;:!?。、،؛؟');
+const SIGNATURE_LABEL =
+  /^(?:e-?mail|ig|instagram|linkedin|mobile|phone|twitter|web|website|whatsapp|x):(?: |(?=[@+]))/i;
 const HTTP_PREFIX = /https?:\/\//i;
 
 function removeEnclosingPunctuation(text) {
@@ -49,12 +51,12 @@ function removeShareMessage(text) {
 
 /**
  * Returns `input` without what copying adds to a handle, number or address: invisible
- * characters, quotes, brackets, closing punctuation and the message of a share sheet.
+ * characters, quotes, brackets, closing punctuation, the label of an e-mail signature
+ * and the message of a share sheet.
  */
 export function cleanPastedText(input) {
-  return removeShareMessage(
-    removeEnclosingPunctuation(normalizeForParsing(input)),
-  );
+  const text = removeEnclosingPunctuation(normalizeForParsing(input));
+  return removeShareMessage(text.replace(SIGNATURE_LABEL, ''));
 }
 
 /** Returns `text` with its percent-escapes decoded, or unchanged if one is malformed. */

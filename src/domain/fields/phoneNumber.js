@@ -1,4 +1,5 @@
-import {parsePhoneNumberFromString} from 'libphonenumber-js/min';
+// The default metadata checks only lengths, and accepts a truncated German mobile number.
+import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
 import {decodePercentEscapes} from './pastedText';
 import {getScheme, parseWebUrl} from './webUrl';
 
