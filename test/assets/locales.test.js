@@ -3,7 +3,8 @@ import {join} from 'node:path';
 import {i18n} from '../../src/assets/i18n';
 
 const SOURCE_DIRECTORY = join(__dirname, '../../src');
-const VARIANT_SUFFIX_PATTERN = /_(one|other|ios)$/;
+const COMMENT_PATTERN = /\/\*\*[^]*?\*\/|^\s*\/\/.*/gm;
+const VARIANT_SUFFIX_PATTERN = /_(one|other|ios|required)$/;
 
 function listKeys(resource, prefix = '') {
   return Object.entries(resource).flatMap(([name, value]) =>
@@ -22,7 +23,7 @@ function listKeyLiterals(namespaces) {
   return readdirSync(SOURCE_DIRECTORY, {recursive: true})
     .filter(path => path.endsWith('.js'))
     .map(path => readFileSync(join(SOURCE_DIRECTORY, path), 'utf8'))
-    .map(source => source.replace(/\/\*\*[^]*?\*\//g, ''))
+    .map(source => source.replace(COMMENT_PATTERN, ''))
     .flatMap(source =>
       [...source.matchAll(literalPattern)].map(match => match[1]),
     );
@@ -42,7 +43,10 @@ const literals = [...new Set(listKeyLiterals(Object.keys(resources)))];
 
 test('every key that the code uses is in a locale file', () => {
   expect(
-    literals.filter(literal => !keys.some(key => matchesKey(literal, key))),
+    literals.filter(
+      literal =>
+        !i18n.exists(literal) && !keys.some(key => matchesKey(literal, key)),
+    ),
   ).toEqual([]);
 });
 
