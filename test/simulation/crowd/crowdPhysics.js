@@ -15,7 +15,7 @@ const RADIO_SHARE_PER_LINK =
 function isScanWindowOpen(scan, nowMs) {
   const windowMs =
     scan.mode === ScanMode.BACKGROUND
-      ? scanning.lowPowerWindowMs
+      ? scanning.balancedWindowMs
       : scanning.lowLatencyWindowMs;
   return (
     windowMs === scanning.intervalMs ||
