@@ -1,60 +1,77 @@
 import {createTimerQueue} from '../../test/simulation/timerQueue';
 
 const MAX_BROWSER_DELAY_MS = 2 ** 31 - 1;
+// Timers run in batches, and the page renders between two batches.
+const MAX_BATCH_DURATION_MS = 20;
+// The clock does not catch up on a longer delay.
+const MAX_LAG_MS = 1000;
 
-/** Returns a clock that starts at `startTimeMs`, follows real time, and can skip ahead or pause. */
+/**
+ * Returns a clock that starts at `startTimeMs`, follows real time, and can skip ahead or pause.
+ * It never passes a timer that has not run, so a busy page slows the simulation down rather than
+ * causing timeouts in it.
+ */
 export function createPreviewClock(startTimeMs) {
   const queue = createTimerQueue();
-  // A message starts a task without the 4 ms minimum delay of nested browser timers.
-  const taskChannel = new MessageChannel();
   let originMs = performance.now();
-  let pausedAtMs = null;
+  let nowMs = 0;
+  let isPaused = false;
+  let isBatchRunning = false;
   let browserTimer = null;
-  let isTaskPosted = false;
+
+  function getRealTimeMs() {
+    return Math.floor(performance.now() - originMs);
+  }
 
   function getMonotonicTimeMs() {
-    return Math.floor((pausedAtMs ?? performance.now()) - originMs);
+    if (!isPaused && !isBatchRunning) {
+      const limitMs = queue.getEarliestTimer()?.dueTimeMs ?? Infinity;
+      nowMs = Math.max(nowMs, Math.min(getRealTimeMs(), Math.ceil(limitMs)));
+    }
+    return nowMs;
   }
 
-  function scheduleEarliestTimer() {
+  function scheduleBatch() {
     clearTimeout(browserTimer);
     const timer = queue.getEarliestTimer();
-    if (!timer || pausedAtMs !== null || isTaskPosted) {
-      return;
-    }
-    const delayMs = timer.dueTimeMs - getMonotonicTimeMs();
-    if (delayMs > 0) {
+    if (timer && !isPaused) {
+      const delayMs = timer.dueTimeMs - getRealTimeMs();
       browserTimer = setTimeout(
-        scheduleEarliestTimer,
-        Math.min(delayMs, MAX_BROWSER_DELAY_MS),
+        runBatch,
+        Math.min(Math.max(delayMs, 0), MAX_BROWSER_DELAY_MS),
       );
-    } else {
-      isTaskPosted = true;
-      taskChannel.port2.postMessage(null);
     }
   }
 
-  // One timer per task, so that promise continuations and rendering run between timers.
-  taskChannel.port1.onmessage = () => {
-    const timer = queue.getEarliestTimer();
+  function runBatch() {
+    const lagMs = getRealTimeMs() - getMonotonicTimeMs();
+    originMs += Math.max(0, lagMs - MAX_LAG_MS);
+    const deadlineMs = performance.now() + MAX_BATCH_DURATION_MS;
+    isBatchRunning = true;
     try {
-      if (pausedAtMs === null && timer?.dueTimeMs <= getMonotonicTimeMs()) {
+      let timer = queue.getEarliestTimer();
+      while (
+        timer?.dueTimeMs <= getRealTimeMs() &&
+        performance.now() < deadlineMs
+      ) {
         queue.removeTimer(timer);
+        nowMs = Math.max(nowMs, Math.ceil(timer.dueTimeMs));
         timer.callback();
+        timer = queue.getEarliestTimer();
       }
     } finally {
-      isTaskPosted = false;
-      scheduleEarliestTimer();
+      isBatchRunning = false;
+      scheduleBatch();
     }
-  };
+  }
 
   return {
     getTimeMs: () => startTimeMs + getMonotonicTimeMs(),
     getMonotonicTimeMs,
     setTimeout(callback, delayMs) {
       const timer = queue.addTimer(getMonotonicTimeMs() + delayMs, callback);
-      if (timer === queue.getEarliestTimer()) {
-        scheduleEarliestTimer();
+      if (!isBatchRunning && timer === queue.getEarliestTimer()) {
+        scheduleBatch();
       }
       return timer;
     },
@@ -65,12 +82,14 @@ export function createPreviewClock(startTimeMs) {
     },
     /** Moves wall and monotonic time ahead. Each timer that becomes due fires once. */
     skipTime(durationMs) {
+      nowMs = getMonotonicTimeMs() + durationMs;
       originMs -= durationMs;
-      scheduleEarliestTimer();
+      scheduleBatch();
     },
     /** Stops time for the rest of this clock's life. */
     pauseTime() {
-      pausedAtMs ??= performance.now();
+      isPaused = true;
+      clearTimeout(browserTimer);
     },
   };
 }

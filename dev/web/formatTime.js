@@ -1,11 +1,9 @@
-export function formatTimeOfDay(timeMs) {
-  return new Date(timeMs).toLocaleTimeString('en-GB', {timeStyle: 'short'});
-}
+export const formatTimeOfDay = new Intl.DateTimeFormat('en-GB', {
+  timeStyle: 'short',
+}).format;
 
-export function formatDate(timeMs) {
-  return new Date(timeMs).toLocaleDateString('en-GB', {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'long',
-  });
-}
+export const formatDate = new Intl.DateTimeFormat('en-GB', {
+  weekday: 'short',
+  day: 'numeric',
+  month: 'long',
+}).format;

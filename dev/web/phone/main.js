@@ -1,3 +1,4 @@
+import {RadioError} from '../../../src/domain/radio';
 import {selectActiveProfile} from '../../../src/redux/profiles/profilesSlice';
 import {confirmFirstBroadcast} from '../../../src/redux/radar/radarThunks';
 import {startRuntime} from '../../../src/runtime/startRuntime';
@@ -5,6 +6,11 @@ import {MapStandIn} from './MapStandIn';
 import {pickPhotoFromFile} from './pickPhotoFromFile';
 import {renderPhone} from './renderPhone';
 import {setUpPhone} from './setUpPhone';
+
+// The radio belongs to the parent page, which has its own copy of the `RadioError` class.
+Object.defineProperty(RadioError, Symbol.hasInstance, {
+  value: error => error?.name === 'RadioError',
+});
 
 /** Runs one app process in this iframe, on the device of `phone`. */
 async function startApp(phone) {

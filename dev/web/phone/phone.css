@@ -34,6 +34,11 @@ body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/* A phone rotates a view without drawing it again. */
+[style*='rotate('] {
+  will-change: transform;
+}
+
 .status-bar,
 .home-indicator {
   position: fixed;

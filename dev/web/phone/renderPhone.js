@@ -1,8 +1,12 @@
 import {createRoot} from 'react-dom/client';
 import {AccessibilityInfo} from 'react-native';
+import {enableScreens} from 'react-native-screens';
 import {App} from '../../../App';
 import {SystemBars} from './SystemBars';
 import './phone.css';
+
+// Detaches inactive screens, which is the default on a phone only.
+enableScreens();
 
 // A browser cannot detect a screen reader, and react-native-web always reports one.
 AccessibilityInfo.isScreenReaderEnabled = async () => false;
