@@ -54,6 +54,8 @@ function SheetPanel({title, isFullHeight, onClose, footer, children}) {
   });
   const surfaceStyle = {
     backgroundColor: colors.background,
+    // In dark mode the scrim alone does not set the sheet off.
+    boxShadow: `0 -1px 0 ${colors.divider}`,
     paddingBottom: Math.max(insets.bottom, spacing.medium),
   };
 

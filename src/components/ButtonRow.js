@@ -7,14 +7,12 @@ import {useTheme} from './ThemeProvider';
 export function ButtonRow({children}) {
   const {isLargeText} = useTheme();
 
-  if (isLargeText) {
-    return <View style={styles.stack}>{children}</View>;
-  }
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.stack : styles.row}>
       {Children.map(
         children,
-        child => child && <View style={styles.column}>{child}</View>,
+        child =>
+          child && <View style={!isLargeText && styles.column}>{child}</View>,
       )}
     </View>
   );

@@ -10,6 +10,7 @@ import {
 } from '../assets/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
+import {Divider} from './Card';
 import {IconTile} from './IconTile';
 import {Overlay} from './Overlay';
 import {useTheme} from './ThemeProvider';
@@ -65,6 +66,7 @@ export function Dialog({
           {message ? <AppText color="textSecondary">{message}</AppText> : null}
           {children}
         </ScrollView>
+        {isLargeText && <Divider />}
         <View style={styles.actions}>
           <Button
             label={confirmLabel}

@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.compact,
   },
-  title: {alignSelf: 'stretch', marginTop: spacing.compact},
+  title: {width: '100%', maxWidth: 280, marginTop: spacing.compact},
   body: {width: '100%', maxWidth: 340},
 });

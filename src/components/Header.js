@@ -29,7 +29,7 @@ export function Header({title, overline, subtitle, onBack, onClose, actions}) {
           {overline}
         </AppText>
       ) : null}
-      <View style={styles.bar}>
+      <View style={[styles.bar, overline && styles.barWithOverline]}>
         {onBack && (
           <IconButton
             icon="arrow-left"
@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  barWithOverline: {marginBottom: spacing.tiny},
   title: {flex: 1},
   inset: {paddingHorizontal: spacing.compact},
   overline: {

@@ -2,10 +2,12 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../assets/theme';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
+import {useTheme} from './ThemeProvider';
 import {useAnnouncement} from './useAnnouncement';
 
 /** Shows and announces `message` beside the control that it concerns. Renders nothing without one. */
 export function InlineError({message}) {
+  const {isLargeText} = useTheme();
   useAnnouncement(message);
 
   if (!message) {
@@ -13,7 +15,11 @@ export function InlineError({message}) {
   }
   return (
     <View style={styles.row}>
-      <Icon name="alert-circle-outline" size={18} color="error" />
+      <Icon
+        name="alert-circle-outline"
+        size={isLargeText ? 30 : 18}
+        color="error"
+      />
       <AppText variant="secondary" color="error" style={styles.message}>
         {message}
       </AppText>
@@ -22,6 +28,6 @@ export function InlineError({message}) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.tiny},
+  row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.tiny},
   message: {flex: 1},
 });

@@ -6,7 +6,7 @@ import {isKnownInterest} from '../domain/interests';
 import {Pill} from './Pill';
 
 /**
- * Shows `interestIds`, with `sharedIds` first and highlighted. Interests beyond `maxCount`
+ * Shows `interestIds`, with `sharedIds` first, in color and with their icon. Interests beyond `maxCount`
  * collapse into a count. IDs unknown to this version of the app are left out.
  */
 export function InterestPills({
@@ -29,7 +29,9 @@ export function InterestPills({
         <Pill
           key={id}
           label={t(`interests.names.${id}`)}
-          icon={isSmall ? undefined : INTEREST_ICONS[id]}
+          icon={
+            isSmall && !sharedIds.includes(id) ? undefined : INTEREST_ICONS[id]
+          }
           variant={sharedIds.includes(id) ? 'tonal' : 'muted'}
           isSmall={isSmall}
         />

@@ -12,10 +12,11 @@ const TONES = {
   warning: {background: 'warningContainer', foreground: 'onWarningContainer'},
   error: {background: 'errorContainer', foreground: 'error'},
   info: {background: 'primaryContainer', foreground: 'onPrimaryContainer'},
+  header: {background: 'headerChip', foreground: 'onHeader'},
 };
 
 /**
- * A banner in `tone` 'warning', 'error' or 'info'. It announces its `title` once.
+ * A banner in `tone` 'warning', 'error', 'info' or 'header'. It announces its `title` once.
  * The action is beside a lone title, and below a `message` or large text.
  */
 export function Notice({

@@ -168,7 +168,7 @@ describe('Profile editor', () => {
 
   test('removes a link', async () => {
     const {app, phone} = await renderEditor({fields: [EMAIL_FIELD]});
-    await app.press('Edit E-mail, sunny@example.com');
+    await app.press(/sunny@example.com/);
 
     await app.press('Remove');
     await app.press('Save');
@@ -195,7 +195,7 @@ test('verifies the age again after the check was withdrawn', async () => {
   await phone.dispatch(withdrawAgeCheck());
   const [app] = await renderPhones(simulation, [phone]);
 
-  await app.press(/age|verify/i);
+  await app.press('Verify again');
   await app.press('Verify with Google');
 
   expect(phone.select(selectIsAgeVerified)).toBe(true);

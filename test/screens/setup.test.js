@@ -17,15 +17,16 @@ describe('recovery', () => {
   async function renderRecovery() {
     const simulation = startSimulation();
     const phone = await simulation.addPhone({isRadarOn: false});
-    phone.services.keyStore.controls.setReadFailing(true);
+    const key = phone.services.keyStore.controls.getKey();
+    phone.services.keyStore.controls.setKey(null);
     await phone.restart();
     const [app] = await renderPhones(simulation, [phone]);
-    return {app, services: phone.services};
+    return {app, key, services: phone.services};
   }
 
   test('opens the stored data on Retry once the key can be read', async () => {
-    const {app, services} = await renderRecovery();
-    services.keyStore.controls.setReadFailing(false);
+    const {app, key, services} = await renderRecovery();
+    services.keyStore.controls.setKey(key);
 
     await app.press('Retry');
 
@@ -162,7 +163,8 @@ describe('Profile setup', () => {
 
   async function addInstagramLink(app, input) {
     await app.press('Add a link');
-    await app.enterText('Instagram handle', input);
+    await app.press('Instagram');
+    await app.enterText('Handle or profile link', input);
     await app.press('Add link');
   }
 
@@ -187,7 +189,7 @@ describe('Profile setup', () => {
 
   test('keeps the form when the write fails', async () => {
     const {app, phone, services} = await renderFilledForm();
-    services.databaseDriver.controls.setWriteFailing(true);
+    services.databaseDriver.controls.setDiskFull(true);
 
     await app.press('Save');
 
@@ -213,7 +215,7 @@ describe('Profile setup', () => {
     await addInstagramLink(app, 'sunny dev');
 
     expect(app.getByText(/with no spaces/)).toBeOnTheScreen();
-    expect(app.getByLabelText('Instagram handle')).toHaveDisplayValue(
+    expect(app.getByLabelText('Handle or profile link')).toHaveDisplayValue(
       'sunny dev',
     );
   });
@@ -222,9 +224,9 @@ describe('Profile setup', () => {
     const {app} = await renderStep('profile');
     await app.press('Add a link');
 
-    await app.press('WhatsApp', 'radio');
+    await app.press('WhatsApp');
 
-    expect(app.getByLabelText('WhatsApp number')).toHaveProp(
+    expect(app.getByLabelText('Number with country code')).toHaveProp(
       'inputMode',
       'tel',
     );
@@ -233,7 +235,8 @@ describe('Profile setup', () => {
   test('asks before it drops a typed link', async () => {
     const {app} = await renderStep('profile');
     await app.press('Add a link');
-    await app.enterText('Instagram handle', 'sunny');
+    await app.press('Instagram');
+    await app.enterText('Handle or profile link', 'sunny');
 
     await app.press('Close');
 

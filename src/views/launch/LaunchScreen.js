@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../assets/theme';
 import {AppText} from '../../components/AppText';
-import {Icon} from '../../components/Icon';
 import {Spinner} from '../../components/Spinner';
 import {useTheme} from '../../components/ThemeProvider';
+import {AppMark} from './AppMark';
 
 /** Continues the native launch screen while the stored data opens or is erased. */
 export function LaunchScreen() {
@@ -14,7 +14,7 @@ export function LaunchScreen() {
   return (
     <View style={[styles.screen, {backgroundColor: colors.header}]}>
       <View style={styles.half} />
-      <Icon name="radar" size={96} color="onHeader" />
+      <AppMark />
       <View style={styles.half}>
         <AppText variant="title" color="onHeader">
           {t('common.appName')}

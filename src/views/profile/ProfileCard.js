@@ -13,8 +13,12 @@ import {useTheme} from '../../components/ThemeProvider';
 import {formatFieldValue} from '../../domain/fieldLink';
 import {triggerHaptic} from '../../redux/device/deviceThunks';
 import {setFieldVisibility} from '../../redux/profiles/profileThunks';
-import {describeField} from '../shared/describeField';
+import {describeField, describeFieldVisibility} from '../shared/describeField';
 import {useSafeDispatch} from '../shared/useSafeDispatch';
+
+// A longer username or more interests do not fit beside the avatar, and go below it.
+const MAX_INLINE_USERNAME_LENGTH = 14;
+const MAX_INLINE_INTEREST_COUNT = 3;
 
 /** The user's own card, with a switch for each link. A locked profile is read-only. */
 export function ProfileCard({profile, isLocked, onEdit}) {
@@ -48,28 +52,33 @@ export function ProfileCard({profile, isLocked, onEdit}) {
 function ProfileSummary({profile, onEdit}) {
   const {t} = useTranslation();
   const {isLargeText} = useTheme();
-  const avatar = (
-    <Avatar username={profile.username} thumb={profile.photoThumb} size={64} />
+  const {username, photoThumb, interests} = profile;
+  const isInline =
+    !isLargeText &&
+    interests.length <= MAX_INLINE_INTEREST_COUNT &&
+    username.length <= MAX_INLINE_USERNAME_LENGTH;
+  const details = (
+    <View style={styles.details}>
+      <AppText variant="heading">{username}</AppText>
+      <InterestPills interestIds={interests} isSmall />
+    </View>
   );
-  const editButton = onEdit && (
-    <IconButton
-      icon="pencil-outline"
-      label={t('profile.edit')}
-      variant="tonal"
-      onPress={onEdit}
-    />
-  );
-  const username = <AppText variant="heading">{profile.username}</AppText>;
 
   return (
     <View style={styles.summary}>
-      <View style={styles.identity}>
-        {avatar}
-        <View style={styles.fill}>{!isLargeText && username}</View>
-        {editButton}
+      <View style={styles.topLine}>
+        <Avatar username={username} thumb={photoThumb} size={64} />
+        <View style={styles.inlineSlot}>{isInline && details}</View>
+        {onEdit && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('profile.edit')}
+            variant="tonal"
+            onPress={onEdit}
+          />
+        )}
       </View>
-      {isLargeText && username}
-      <InterestPills interestIds={profile.interests} isSmall />
+      {!isInline && details}
     </View>
   );
 }
@@ -93,7 +102,8 @@ function OwnFieldRow({profileId, field, isLocked}) {
   return (
     <SwitchRow
       {...rowProps}
-      subtitle={field.visible ? t('fields.visible') : t('fields.hidden')}
+      subtitle={describeFieldVisibility(field, t)}
+      isTitleTruncated
       label={t('fields.show', {field: describeField(field, t)})}
       isOn={field.visible}
       onChange={changeVisibility}
@@ -102,7 +112,8 @@ function OwnFieldRow({profileId, field, isLocked}) {
 }
 
 const styles = StyleSheet.create({
-  summary: {gap: spacing.compact, padding: 14},
-  identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.compact},
-  fill: {flex: 1},
+  summary: {gap: spacing.small, padding: 14, paddingRight: spacing.small},
+  topLine: {flexDirection: 'row', alignItems: 'center'},
+  inlineSlot: {flex: 1, paddingLeft: spacing.compact},
+  details: {gap: 6},
 });

@@ -78,7 +78,7 @@ export function ProfileScreen({navigation}) {
           icon="lock-outline"
           tone="info"
           title={t('profile.locked.title')}
-          message={t('profile.locked.message')}
+          message={t('profile.locked.message', {name: activeProfile.name})}
           actionLabel={t('profile.renew')}
           onAction={() => navigation.navigate('Paywall')}
         />

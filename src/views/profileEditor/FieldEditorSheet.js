@@ -1,13 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FIELD_ICONS} from '../../assets/fieldIcons';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
-import {Chip, ChipRow} from '../../components/Chip';
 import {TextField} from '../../components/TextField';
 import {MAX_OTHER_FIELD_LENGTH} from '../../domain/limits';
-import {FIELD_TYPES, normalizeFieldValue} from '../../domain/fieldValue';
+import {normalizeFieldValue} from '../../domain/fieldValue';
 import {DiscardDialog} from './DiscardDialog';
 
 const VERBATIM_INPUT = {
@@ -32,8 +30,8 @@ const INPUT_PROPS = {
 };
 
 /**
- * Edits `field`, or adds one when `field` is undefined. `onSubmit` receives `{type, value}` with a
- * normalized value that is not among `otherFields`. A refused input stays as it was typed.
+ * Edits the value of `field`, which is empty for a new one. `onSubmit` receives a normalized value
+ * that is not among `otherFields`. A refused input stays as it was typed.
  */
 export function FieldEditorSheet({
   field,
@@ -43,16 +41,11 @@ export function FieldEditorSheet({
   onClose,
 }) {
   const {t} = useTranslation();
-  const initialInput = field?.value ?? '';
-  const [type, setType] = useState(field?.type ?? FIELD_TYPES[0]);
-  const [input, setInput] = useState(initialInput);
+  const {type} = field;
+  const isNew = field.value === '';
+  const [input, setInput] = useState(field.value);
   const [errorCode, setErrorCode] = useState(null);
   const [isDiscardOpen, setIsDiscardOpen] = useState(false);
-
-  function changeType(nextType) {
-    setType(nextType);
-    setErrorCode(null);
-  }
 
   function changeInput(nextInput) {
     setInput(nextInput);
@@ -68,7 +61,7 @@ export function FieldEditorSheet({
     ) {
       setErrorCode('duplicate');
     } else {
-      onSubmit({type, value});
+      onSubmit(value);
     }
   }
 
@@ -77,17 +70,11 @@ export function FieldEditorSheet({
   return (
     <>
       <BottomSheet
-        title={
-          field
-            ? t('profileEditor.links.editTitle', {type: typeName})
-            : t('profileEditor.links.add')
-        }
-        onClose={
-          input === initialInput ? onClose : () => setIsDiscardOpen(true)
-        }
+        title={typeName}
+        onClose={input === field.value ? onClose : () => setIsDiscardOpen(true)}
         footer={
           <ButtonRow>
-            {field && (
+            {!isNew && (
               <Button
                 label={t('profileEditor.links.remove')}
                 variant="dangerTonal"
@@ -96,31 +83,17 @@ export function FieldEditorSheet({
             )}
             <Button
               label={
-                field ? t('common.done') : t('profileEditor.links.confirmAdd')
+                isNew ? t('profileEditor.links.confirmAdd') : t('common.done')
               }
               onPress={submitField}
             />
           </ButtonRow>
         }
       >
-        {!field && (
-          <ChipRow role="radiogroup" aria-label={t('profileEditor.links.type')}>
-            {FIELD_TYPES.map(fieldType => (
-              <Chip
-                key={fieldType}
-                role="radio"
-                label={t(`fields.types.${fieldType}`)}
-                icon={FIELD_ICONS[fieldType]}
-                isSelected={fieldType === type}
-                onPress={() => changeType(fieldType)}
-              />
-            ))}
-          </ChipRow>
-        )}
         <TextField
           label={t(`profileEditor.links.inputs.${type}.label`)}
           placeholder={t(`profileEditor.links.inputs.${type}.placeholder`)}
-          hint={field ? undefined : t('profileEditor.links.startsHidden')}
+          hint={isNew ? t('profileEditor.links.startsHidden') : undefined}
           error={
             errorCode &&
             t(`profileEditor.links.errors.${errorCode}`, {
@@ -132,6 +105,8 @@ export function FieldEditorSheet({
           onChangeText={changeInput}
           onSubmitEditing={submitField}
           enterKeyHint="done"
+          submitBehavior="submit"
+          autoFocus={isNew}
           {...INPUT_PROPS[type]}
         />
       </BottomSheet>

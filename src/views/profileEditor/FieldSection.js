@@ -9,15 +9,15 @@ import {Section} from '../../components/Section';
 import {Switch} from '../../components/Switch';
 import {formatFieldValue} from '../../domain/fieldLink';
 import {MAX_FIELD_COUNT} from '../../domain/limits';
-import {describeField} from '../shared/describeField';
+import {describeField, describeFieldVisibility} from '../shared/describeField';
 import {FieldEditorSheet} from './FieldEditorSheet';
+import {FieldTypeSheet} from './FieldTypeSheet';
 
 /** The links of a draft profile, each with its visibility switch. A new link starts hidden. */
 export function FieldSection({fields, onChange}) {
   const {t} = useTranslation();
-  // `fields.length` stands for a new field, and null for a closed editor.
-  const [editedIndex, setEditedIndex] = useState(null);
-  const editedField = fields[editedIndex];
+  const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
+  const [editedField, setEditedField] = useState(null);
   const otherFields = fields.filter(field => field !== editedField);
 
   function updateField(targetField, changes) {
@@ -28,36 +28,38 @@ export function FieldSection({fields, onChange}) {
     );
   }
 
-  function submitField(content) {
-    if (editedField) {
-      updateField(editedField, content);
+  function startNewField(type) {
+    setIsTypeSheetOpen(false);
+    setEditedField({type, value: '', visible: false});
+  }
+
+  function submitValue(value) {
+    if (fields.includes(editedField)) {
+      updateField(editedField, {value});
     } else {
-      onChange([...fields, {...content, visible: false}]);
+      onChange([...fields, {...editedField, value}]);
     }
-    setEditedIndex(null);
+    setEditedField(null);
   }
 
   function removeField() {
     onChange(otherFields);
-    setEditedIndex(null);
+    setEditedField(null);
   }
 
   return (
     <Section title={t('profileEditor.links.title')}>
       {fields.length > 0 && (
         <Card>
-          {fields.map((field, index) => (
+          {fields.map(field => (
             <ListRow
               key={`${field.type}:${field.value}`}
               icon={FIELD_ICONS[field.type]}
               title={formatFieldValue(field)}
-              subtitle={
-                field.visible ? t('fields.visible') : t('fields.hidden')
-              }
-              aria-label={t('profileEditor.links.edit', {
-                field: describeField(field, t),
-              })}
-              onPress={() => setEditedIndex(index)}
+              subtitle={describeFieldVisibility(field, t)}
+              isTitleTruncated
+              accessibilityHint={t('profileEditor.links.editHint')}
+              onPress={() => setEditedField(field)}
               action={
                 <Switch
                   label={t('fields.show', {field: describeField(field, t)})}
@@ -74,7 +76,7 @@ export function FieldSection({fields, onChange}) {
           label={t('profileEditor.links.add')}
           icon="plus"
           variant="tonal"
-          onPress={() => setEditedIndex(fields.length)}
+          onPress={() => setIsTypeSheetOpen(true)}
         />
       )}
       <AppText variant="secondary" color="textSecondary" isCentered>
@@ -82,13 +84,19 @@ export function FieldSection({fields, onChange}) {
           ? t('profileEditor.links.hint')
           : t('profileEditor.links.limit', {max: MAX_FIELD_COUNT})}
       </AppText>
-      {editedIndex !== null && (
+      {isTypeSheetOpen && (
+        <FieldTypeSheet
+          onSelect={startNewField}
+          onClose={() => setIsTypeSheetOpen(false)}
+        />
+      )}
+      {editedField && (
         <FieldEditorSheet
           field={editedField}
           otherFields={otherFields}
-          onSubmit={submitField}
+          onSubmit={submitValue}
           onRemove={removeField}
-          onClose={() => setEditedIndex(null)}
+          onClose={() => setEditedField(null)}
         />
       )}
     </Section>

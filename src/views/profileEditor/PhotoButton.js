@@ -30,14 +30,15 @@ export function PhotoButton({username, thumb, isProcessing, onPick, onRemove}) {
 
   return (
     <View>
+      <Avatar username={username} thumb={thumb} size={88} />
       <Touchable
+        style={StyleSheet.absoluteFill}
         aria-label={
           thumb ? t('profileEditor.photo.change') : t('profileEditor.photo.add')
         }
         disabled={isProcessing}
         onPress={() => setIsSheetOpen(true)}
       >
-        <Avatar username={username} thumb={thumb} size={88} />
         {!isProcessing && (
           <View style={[styles.badge, {borderColor: colors.background}]}>
             <IconTile icon="camera" variant="primary" size={30} isRound />

@@ -7,3 +7,11 @@ export function describeField(field, t) {
     value: formatFieldValue(field),
   });
 }
+
+/** Returns the subtitle of one of the user's own fields, such as "Instagram · Hidden". */
+export function describeFieldVisibility(field, t) {
+  const type = t(`fields.types.${field.type}`);
+  return field.visible
+    ? t('fields.visible', {type})
+    : t('fields.hidden', {type});
+}

@@ -86,6 +86,7 @@ export function AgeGate({children, footnote, exitButton, onPass}) {
           {notice && (
             <Notice
               icon={NOTICE_ICONS[notice]}
+              tone="header"
               title={t(`welcome.notices.${notice}`)}
             />
           )}

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../assets/theme';
 import {AppText} from '../../components/AppText';
 import {FeatureRow} from '../../components/FeatureRow';
+import {useTheme} from '../../components/ThemeProvider';
 import {AgeGate} from './AgeGate';
 import {WelcomeArtwork} from './WelcomeArtwork';
 
@@ -14,20 +15,20 @@ const FEATURE_ICONS = {
 
 export function WelcomeScreen() {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
+  const adultsOnlyNote = (
+    <AppText
+      variant="secondary"
+      color="onHeader"
+      isCentered={!isLargeText}
+      style={styles.footnote}
+    >
+      {t('welcome.adultsOnly')}
+    </AppText>
+  );
 
   return (
-    <AgeGate
-      footnote={
-        <AppText
-          variant="secondary"
-          color="onHeader"
-          isCentered
-          style={styles.footnote}
-        >
-          {t('welcome.adultsOnly')}
-        </AppText>
-      }
-    >
+    <AgeGate footnote={!isLargeText && adultsOnlyNote}>
       <WelcomeArtwork />
       <View>
         <AppText role="heading" variant="display" color="onHeader">
@@ -36,6 +37,7 @@ export function WelcomeScreen() {
         <AppText variant="lead" color="onHeader">
           {t('welcome.tagline')}
         </AppText>
+        {isLargeText && adultsOnlyNote}
       </View>
       <View style={styles.features}>
         {Object.entries(FEATURE_ICONS).map(([feature, icon]) => (
@@ -53,6 +55,6 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  features: {gap: spacing.medium},
+  features: {gap: spacing.medium, marginBottom: spacing.compact},
   footnote: {marginTop: spacing.tiny},
 });

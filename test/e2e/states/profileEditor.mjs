@@ -21,8 +21,8 @@ function createLinkErrorState(typeName, input) {
   return async ({page, phone}) => {
     await openSetup({page, phone});
     await press(page, 'Add a link');
-    await press(page, typeName, 'radio');
-    await enterText(page, typeName, input);
+    await press(page, typeName);
+    await page.getByRole('textbox').fill(input);
     await press(page, 'Add link');
   };
 }
@@ -66,10 +66,15 @@ export const states = {
   'editor-link-add': async ({page, phone}) => {
     await openSetup({page, phone});
     await press(page, 'Add a link');
+    await press(page, 'Instagram');
+  },
+  'editor-link-types': async ({page, phone}) => {
+    await openSetup({page, phone});
+    await press(page, 'Add a link');
   },
   'editor-link-edit': async ({page, phone}) => {
     await openEditor({page, phone});
-    await page.getByRole('button', {name: 'Edit Instagram'}).click();
+    await page.getByRole('button', {name: 'sunny.dev'}).click();
   },
   'editor-link-error-handle': createLinkErrorState('Instagram', 'sunny dev'),
   'editor-link-error-number': createLinkErrorState('WhatsApp', '07400 123456'),
@@ -90,7 +95,7 @@ export const states = {
     await phone.control('photoPicker.setResult', {error: 'permission_denied'});
     await press(page, 'Add a photo');
     await press(page, 'Take a photo');
-    await page.getByText('No access to your camera').waitFor();
+    await page.getByText('No camera or photo access').waitFor();
   },
   'editor-save-failed': async ({page, phone}) => {
     await openEditor({page, phone});

@@ -4,7 +4,7 @@ async function openRecovery({page, phone}) {
   await phone.start();
   await phone.control('keyStore.setReadFailing', true);
   await phone.restart();
-  await page.getByText('Your data can’t be opened').waitFor();
+  await page.getByText('We can’t open your data').waitFor();
 }
 
 /** Returns the state that shows `expectedText` after the age check runs under `control`. */
@@ -81,6 +81,21 @@ export const states = {
     {status: 'fail', reason: 'age_unavailable'},
     'Try again',
   ),
+
+  'welcome-verify-again': async ({page, phone}) => {
+    await phone.start();
+    await press(page, 'Profile', 'tab');
+    await press(page, 'All settings');
+    await page.getByRole('button', {name: 'Withdraw age check'}).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', {name: 'Withdraw'})
+      .click();
+    await press(page, 'Back');
+    await press(page, 'Radar', 'tab');
+    await press(page, 'Verify again');
+    await page.getByText('Check your age again').waitFor();
+  },
 
   'permissions-not-asked': createPermissionsState({}),
   'permissions-partly-granted': createPermissionsState({
