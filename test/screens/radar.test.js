@@ -106,7 +106,7 @@ describe('radar problems', () => {
       reportErrors({scanError: RadioErrorCode.SCAN_FAILED}),
     ],
     [
-      'Your phone can’t announce you',
+      'Others may not find you',
       reportErrors({advertisingError: RadioErrorCode.ADVERTISING_FAILED}),
     ],
     [

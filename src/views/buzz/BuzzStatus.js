@@ -14,7 +14,7 @@ const STATUS_STYLES = {
   failed: {icon: 'alert-circle-outline', color: 'error'},
 };
 
-/** The status and age of `buzz`, such as "Delivered · 5 min ago". */
+/** The status and age of `buzz`, such as "Delivered 5 min ago". */
 export function BuzzStatus({buzz}) {
   const {t} = useTranslation();
   const age = useSelector(state => formatAge(selectNowMs(state) - buzz.at, t));
@@ -24,7 +24,7 @@ export function BuzzStatus({buzz}) {
     <View style={styles.status}>
       <Icon name={icon} size={16} color={color} />
       <AppText variant="secondary" color={color} style={styles.text}>
-        {t('buzz.statusLine', {status: t(`buzz.statuses.${buzz.status}`), age})}
+        {t(`buzz.statuses.${buzz.status}`, {age})}
       </AppText>
     </View>
   );

@@ -153,5 +153,5 @@ function BlockButton({person}) {
 const styles = StyleSheet.create({
   centered: {flexGrow: 1, justifyContent: 'center'},
   noLinks: {paddingHorizontal: 2},
-  blockButton: {alignSelf: 'center'},
+  blockButton: {alignSelf: 'center', marginTop: 'auto'},
 });

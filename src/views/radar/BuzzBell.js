@@ -53,8 +53,8 @@ export function BuzzBell() {
 const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
-    top: 6,
-    right: 6,
+    top: spacing.tiny,
+    right: spacing.tiny,
     minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: spacing.tiny,

@@ -88,6 +88,6 @@ export function FirstBroadcastSheet({onClose}) {
 
 const styles = StyleSheet.create({
   person: {gap: spacing.compact, padding: 14},
-  row: {flexDirection: 'row', alignItems: 'center'},
-  personText: {flexShrink: 1, gap: spacing.tiny},
+  row: {flexDirection: 'row'},
+  personText: {flexShrink: 1, justifyContent: 'center', gap: spacing.tiny},
 });

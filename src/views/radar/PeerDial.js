@@ -4,7 +4,11 @@ import {Avatar} from '../../components/Avatar';
 import {RadarDial, RadarMarker} from '../../components/RadarDial';
 import {selectOwnCard} from '../../redux/profiles/profilesSlice';
 import {selectNearbyPeerIds} from '../../redux/radar/peerSelectors';
-import {selectPeer, selectPeersById} from '../../redux/radar/radarSlice';
+import {
+  selectPeer,
+  selectPeersById,
+  selectRadar,
+} from '../../redux/radar/radarSlice';
 import {selectIsRadarRunning} from '../../redux/radar/radarStatusSelectors';
 import {assignDialSlots, DIAL_SIZE, getMarkerPosition} from './dialLayout';
 
@@ -47,10 +51,13 @@ function PeerMarkers() {
 /** The user at the center and the people nearby on the ring of their band. `isHidden` stops the sweep. */
 export const PeerDial = memo(function PeerDial({isHidden}) {
   const ownCard = useSelector(selectOwnCard);
-  const isRunning = useSelector(selectIsRadarRunning);
+  const isScanning = useSelector(
+    state =>
+      selectIsRadarRunning(state) && selectRadar(state).scanError === null,
+  );
 
   return (
-    <RadarDial size={DIAL_SIZE} isSweeping={isRunning && !isHidden}>
+    <RadarDial size={DIAL_SIZE} isSweeping={isScanning && !isHidden}>
       {ownCard && (
         <RadarMarker size={OWN_AVATAR_SIZE}>
           <Avatar

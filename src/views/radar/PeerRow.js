@@ -51,11 +51,11 @@ export const PeerRow = memo(function PeerRow({peerId, onPressingChange}) {
     >
       {isLargeText ? (
         <>
-          {name}
           <View style={styles.withAvatar}>
             {avatar}
-            {signal}
+            {name}
           </View>
+          {signal}
           {interests}
           {links}
         </>

@@ -37,7 +37,7 @@ export function PeerName({username, suffix, isSaved}) {
   const {isLargeText} = useTheme();
 
   return (
-    <View style={[styles.part, styles.shrink]}>
+    <View style={[styles.part, styles.shrink, isLargeText && styles.wrap]}>
       <AppText
         variant="bodyStrong"
         numberOfLines={isLargeText ? undefined : 1}
@@ -65,13 +65,12 @@ export function PeerName({username, suffix, isSaved}) {
  */
 export function PeerSignal({band, secondsSinceSeen}) {
   const {t} = useTranslation();
-  const {isLargeText} = useTheme();
   const label = band ? t(`peer.bands.${band}`) : t('radar.row.outOfRange');
   const textKey =
     secondsSinceSeen === 0 ? 'radar.row.seenNow' : 'radar.row.seenAgo';
 
   return (
-    <LabeledPart label={label} style={isLargeText && styles.shrink}>
+    <LabeledPart label={label}>
       <SignalBars band={band} />
       <AppText variant="secondary" color="textSecondary" style={styles.shrink}>
         {band ? t(textKey, {band: label, seconds: secondsSinceSeen}) : label}
@@ -129,4 +128,5 @@ export function PeerLinks({fields}) {
 const styles = StyleSheet.create({
   part: {flexDirection: 'row', alignItems: 'center', gap: 5},
   shrink: {flexShrink: 1, minWidth: 0},
+  wrap: {flexWrap: 'wrap', rowGap: 0},
 });

@@ -85,6 +85,8 @@ export function ProfileMenu() {
 }
 
 function ProfileOption({profile, isActive, onPress}) {
+  const {isLargeText} = useTheme();
+
   return (
     <ListRow
       role="radio"
@@ -92,7 +94,9 @@ function ProfileOption({profile, isActive, onPress}) {
       aria-checked={isActive}
       accessibilityHint={profile.username}
       leading={
-        <Avatar username={profile.username} thumb={profile.photoThumb} />
+        !isLargeText && (
+          <Avatar username={profile.username} thumb={profile.photoThumb} />
+        )
       }
       title={profile.name}
       subtitle={profile.username}

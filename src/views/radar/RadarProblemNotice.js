@@ -6,6 +6,7 @@ import {
   openLocationSettings,
   openSystemSettings,
 } from '../../redux/device/deviceThunks';
+import {radarDisabled} from '../../redux/radar/radarSlice';
 import {selectRadarProblem} from '../../redux/radar/radarStatusSelectors';
 import {enableRadar} from '../../redux/radar/radarThunks';
 import {BluetoothNotice} from '../shared/BluetoothNotice';
@@ -26,6 +27,11 @@ export function RadarProblemNotice({style}) {
     return <BluetoothNotice style={style} />;
   }
 
+  function restartRadar() {
+    dispatch(radarDisabled());
+    dispatch(enableRadar());
+  }
+
   const {icon, onAction} = {
     age_withdrawn: {
       icon: 'shield-account-outline',
@@ -43,7 +49,7 @@ export function RadarProblemNotice({style}) {
       icon: 'map-marker-off-outline',
       onAction: () => dispatchSafely(openLocationSettings()),
     },
-    scan_failed: {icon: 'alert-circle-outline'},
+    scan_failed: {icon: 'alert-circle-outline', onAction: restartRadar},
     cannot_advertise: {icon: 'eye-off-outline'},
   }[problem];
 

@@ -116,5 +116,5 @@ export function RadarScreen() {
 const styles = StyleSheet.create({
   body: {flex: 1, overflow: 'hidden'},
   controls: {paddingHorizontal: spacing.medium, paddingTop: spacing.small},
-  notice: {marginTop: spacing.small},
+  notice: {marginTop: spacing.small, marginBottom: spacing.tiny},
 });
