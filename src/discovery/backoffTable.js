@@ -31,9 +31,11 @@ export function createBackoffTable(clock) {
     isHeardSinceFailure,
     recordSuccess: handle => entries.delete(handle),
 
+    /** Returns the number of consecutive failures. */
     recordFailure(handle, attemptedAt) {
       const failureCount = (entries.get(handle)?.failureCount ?? 0) + 1;
       recordFailures(handle, failureCount, attemptedAt);
+      return failureCount;
     },
 
     startCooldown: (handle, attemptedAt) =>

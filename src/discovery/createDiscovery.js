@@ -60,7 +60,7 @@ export function createDiscovery(options) {
     getPriorityPeerIds,
   });
 
-  const relay = createRelay({clock, sightings, peers, verifySummary});
+  const relay = createRelay({sightings, peers, verifySummary});
   const wifiDirect = createWifiDirect({radio, clock, random});
   const buzzSender = createBuzzSender({
     clock,
@@ -70,6 +70,7 @@ export function createDiscovery(options) {
   });
   const exchange = createExchange({
     clock,
+    sightings,
     recordSighting,
     relay,
     wifiDirect,
@@ -102,7 +103,7 @@ export function createDiscovery(options) {
     ...tables,
     radio,
     buzzSender,
-    selectTarget: createTargetSelector({...tables, listMissingThumbnails}),
+    targets: createTargetSelector({...tables, listMissingThumbnails}),
     getIdentity,
     getScanMode: () => scanMode,
   });

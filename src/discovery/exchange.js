@@ -1,6 +1,10 @@
 import {MAX_REQUESTS_PER_CONNECTION} from '../protocol/limits';
 import {MessageType} from '../protocol/messages';
-import {EXCHANGE_DURATION_MS} from './tuning';
+import {
+  EMPTY_ROUND_DELAY_MS,
+  EXCHANGE_DURATION_MS,
+  MAX_EMPTY_ROUND_COUNT,
+} from './tuning';
 
 // A round sends at most four requests: two for Wi-Fi Direct, and one of each other kind.
 const MAX_ROUND_COUNT = MAX_REQUESTS_PER_CONNECTION / 4;
@@ -8,6 +12,7 @@ const MAX_ROUND_COUNT = MAX_REQUESTS_PER_CONNECTION / 4;
 /** Decides what one session transfers, and in which order. Both roles run the same steps. */
 export function createExchange({
   clock,
+  sightings,
   recordSighting,
   relay,
   thumbnails,
@@ -15,17 +20,42 @@ export function createExchange({
   buzzSender,
   buzzReceiver,
 }) {
-  /** A link costs about 2 s to set up and a round far less, so rounds repeat while they yield. */
+  /** Resolves the number of items that arrived. A thumbnail is ten times the size of a summary. */
+  async function runRound(session, isFirstRound) {
+    const summaryCount = await relay.fetchSummaries(session, isFirstRound);
+    const hasBacklog = sightings.hasBacklog();
+    if (hasBacklog && summaryCount > 0) {
+      return summaryCount;
+    }
+    const allowsRelay = !hasBacklog && !session.isSlow();
+    return (
+      summaryCount + (await thumbnails.fetchThumbnails(session, allowsRelay))
+    );
+  }
+
+  /**
+   * A link costs about 2 s to set up and a round far less, so rounds repeat while they yield.
+   * With a backlog, the other side is probably still learning too, so an empty round also repeats.
+   */
   async function fetchCards(session) {
     const endTimeMs = clock.getMonotonicTimeMs() + EXCHANGE_DURATION_MS;
-    for (let round = 0; round < MAX_ROUND_COUNT; round += 1) {
-      const summaryCount = await relay.fetchSummaries(session, round === 0);
-      const thumbnailCount = await thumbnails.fetchThumbnails(session);
-      if (
-        summaryCount + thumbnailCount === 0 ||
-        clock.getMonotonicTimeMs() >= endTimeMs
-      ) {
-        return;
+    let emptyRoundCount = 0;
+    for (
+      let round = 0;
+      round < MAX_ROUND_COUNT && clock.getMonotonicTimeMs() < endTimeMs;
+      round += 1
+    ) {
+      if ((await runRound(session, round === 0)) === 0) {
+        emptyRoundCount += 1;
+        if (
+          !sightings.hasBacklog() ||
+          emptyRoundCount > MAX_EMPTY_ROUND_COUNT
+        ) {
+          return;
+        }
+        await new Promise(resolve =>
+          clock.setTimeout(resolve, EMPTY_ROUND_DELAY_MS),
+        );
       }
     }
   }

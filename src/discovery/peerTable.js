@@ -65,7 +65,8 @@ export function createPeerTable({clock, sightings, onUpdate, onRemove}) {
       card: summary.card,
       listedAt: clock.getMonotonicTimeMs(),
       needsThumbnail: summary.thumbnailHash !== null,
-      isFetchingThumbnail: false,
+      // The session that is fetching the thumbnail.
+      thumbnailSession: null,
       // Owned by the peer publisher.
       report: null,
     };
@@ -149,6 +150,7 @@ export function createPeerTable({clock, sightings, onUpdate, onRemove}) {
       if (claimant && claimant.peerId !== summary.peerId) {
         if (!isFromAdvertiser) {
           sighting.isDisputed = !sighting.isConfirmed;
+          onUpdate(claimant);
           return;
         }
         sighting.peer = null;

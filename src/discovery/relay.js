@@ -1,33 +1,40 @@
 import {
   MAX_REQUESTED_ID_COUNT,
   MAX_SUMMARIES_PER_RESPONSE,
-  MIN_RELAY_MTU,
 } from '../protocol/limits';
 import {MessageType} from '../protocol/messages';
 import {assertValid} from '../protocol/protocolError';
 import {decodeSummaryEnvelope} from '../protocol/summary';
 import {compareBySignal, getSignalStrength} from './signal';
-import {MAX_RELAY_RESPONSE_BYTES, RECENT_SIGHTING_MS} from './tuning';
+import {
+  MAX_RELAY_RESPONSE_BYTES,
+  SLOW_LINK_REQUESTED_ID_COUNT,
+  SLOW_LINK_SUMMARY_COUNT,
+} from './tuning';
 
 // Above every RSSI: an open link waits for this summary before it can request the thumbnail.
 const REMOTE_SUMMARY_PRIORITY = 0;
 
-/** Requests and serves summaries: the other side's own, and those of phones that both hear. */
-export function createRelay({clock, sightings, peers, verifySummary}) {
-  function isRecent(sighting) {
-    return (
-      clock.getMonotonicTimeMs() - sighting.lastSeenAt < RECENT_SIGHTING_MS
-    );
-  }
+function getBatchSize(session) {
+  return session.isSlow()
+    ? SLOW_LINK_SUMMARY_COUNT
+    : MAX_SUMMARIES_PER_RESPONSE;
+}
 
+function needsRemoteSummary({remote, target}, sighting) {
+  return (
+    sighting.peer?.peerId !== remote.peerId ||
+    (sighting.isDisputed && target !== null)
+  );
+}
+
+/** Requests and serves summaries: the other side's own, and those of phones that both hear. */
+export function createRelay({sightings, peers, verifySummary}) {
   /** Returns the peer whose card may be passed on under `ephemeralId`, or null. */
-  function findRelayablePeer(session, ephemeralId) {
+  function findRelayablePeer(ephemeralId) {
     const sighting = sightings.findSighting(ephemeralId);
     const isRelayable =
-      session.getMtu() >= MIN_RELAY_MTU &&
-      sighting?.peer &&
-      !sighting.isDisputed &&
-      isRecent(sighting);
+      sighting?.peer && !sighting.isDisputed && sightings.isRecent(sighting);
     return isRelayable ? sighting.peer : null;
   }
 
@@ -39,13 +46,13 @@ export function createRelay({clock, sightings, peers, verifySummary}) {
       const summary =
         ephemeralId === ownSummary.ephemeralId
           ? ownSummary
-          : findRelayablePeer(session, ephemeralId)?.summary;
+          : findRelayablePeer(ephemeralId)?.summary;
       if (summary) {
         messages.push({type: MessageType.SUMMARY, bytes: summary.bytes});
         byteCount += summary.bytes.length;
       }
       if (
-        messages.length === MAX_SUMMARIES_PER_RESPONSE ||
+        messages.length === getBatchSize(session) ||
         byteCount >= MAX_RELAY_RESPONSE_BYTES
       ) {
         break;
@@ -54,35 +61,31 @@ export function createRelay({clock, sightings, peers, verifySummary}) {
     return messages;
   }
 
-  function needsRemoteSummary({remote, target}, sighting) {
+  /** Only a heard beacon has a handle, so a relay never supplies a phone that is out of range. */
+  function isRequestable(sighting) {
     return (
-      sighting.peer?.peerId !== remote.peerId ||
-      (sighting.isDisputed && target !== null)
+      sighting.ephemeralId !== null &&
+      sighting.handle !== null &&
+      sighting.fetchCount === 0 &&
+      sightings.isRecent(sighting)
     );
   }
 
   function listMissingSightings(session, includesRemote) {
     const remoteSighting = sightings.findSighting(session.remote.ephemeralId);
-    const missingSightings = [];
-    if (session.getMtu() >= MIN_RELAY_MTU) {
-      missingSightings.push(
-        ...sightings
-          .listUnresolvedSightings()
-          .filter(
-            sighting =>
-              sighting !== remoteSighting &&
-              sighting.ephemeralId !== null &&
-              sighting.handle !== null &&
-              sighting.fetchCount === 0 &&
-              isRecent(sighting),
-          )
-          .sort(compareBySignal),
-      );
-    }
+    const missingSightings = sightings
+      .listUnresolvedSightings()
+      .filter(
+        sighting => sighting !== remoteSighting && isRequestable(sighting),
+      )
+      .sort(compareBySignal);
     if (includesRemote && needsRemoteSummary(session, remoteSighting)) {
       missingSightings.unshift(remoteSighting);
     }
-    return missingSightings.slice(0, MAX_REQUESTED_ID_COUNT);
+    return missingSightings.slice(
+      0,
+      session.isSlow() ? SLOW_LINK_REQUESTED_ID_COUNT : MAX_REQUESTED_ID_COUNT,
+    );
   }
 
   async function verifyAndList(session, envelope, sighting) {
@@ -126,7 +129,7 @@ export function createRelay({clock, sightings, peers, verifySummary}) {
 
     // A response follows the order of its request. Reserving the head of the list makes
     // concurrent sessions fetch different summaries.
-    const reserved = missingSightings.slice(0, MAX_SUMMARIES_PER_RESPONSE);
+    const reserved = missingSightings.slice(0, getBatchSize(session));
     reserved.forEach(sighting => (sighting.fetchCount += 1));
     const summaryCount = await session
       .sendRequest(

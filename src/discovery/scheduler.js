@@ -1,12 +1,10 @@
 import {ScanMode} from '../domain/radio';
 import {ignoreExpectedError} from './expectedErrors';
-import {needsConfirmation} from './targetSelector';
 import {
   BACKGROUND_BATCH_DURATION_MS,
   BACKGROUND_BATCH_INTERVAL_MS,
   BUZZ_CONNECT_TIMEOUT_MS,
   CONNECT_TIMEOUT_MS,
-  FAIRNESS_ATTEMPT_INTERVAL,
   MAX_OUTGOING_SESSION_COUNT,
   MIN_BACKOFF_MS,
   SCHEDULER_POLL_INTERVAL_MS,
@@ -20,14 +18,12 @@ export function createScheduler({
   peers,
   sessions,
   backoff,
+  targets,
   buzzSender,
-  selectTarget,
   getIdentity,
   getScanMode,
 }) {
   let pendingAttempt = null;
-  let attemptCount = 0;
-  let hasLastAttemptFailed = false;
   let batchStartedAt = -Infinity;
   let timer = null;
   let timerDueAt = Infinity;
@@ -42,6 +38,10 @@ export function createScheduler({
     }
   }
 
+  function wakeAt(timeMs) {
+    wake(Math.max(0, Math.ceil(timeMs - clock.getMonotonicTimeMs())));
+  }
+
   function cancelAttempt() {
     if (pendingAttempt && !pendingAttempt.isCancelled) {
       pendingAttempt.isCancelled = true;
@@ -49,47 +49,34 @@ export function createScheduler({
     }
   }
 
-  function recordOutcome({target, handle, startedAt}, thumbnailOwner) {
-    const isSuccessful =
-      target.peer &&
-      !needsConfirmation(target) &&
-      !thumbnailOwner?.needsThumbnail;
-    hasLastAttemptFailed = !isSuccessful;
-    if (isSuccessful) {
-      backoff.recordSuccess(handle);
-    } else if (target.ephemeralId === null && sightings.isUnresolved(target)) {
-      backoff.startCooldown(handle, startedAt);
-    } else {
-      backoff.recordFailure(handle, startedAt);
-    }
-  }
-
-  async function connectTo(target, isForBuzz) {
+  async function connectTo(target, {isForBuzz = false, isRelay = false}) {
     const {handle} = target;
     const timeoutMs = isForBuzz ? BUZZ_CONNECT_TIMEOUT_MS : CONNECT_TIMEOUT_MS;
-    const thumbnailOwner = isForBuzz ? null : target.peer;
-    const {promise, cancel} = radio.connect(handle, timeoutMs);
     const startedAt = clock.getMonotonicTimeMs();
-    const attempt = {target, handle, startedAt, isForBuzz, cancel};
+    const {promise, cancel} = radio.connect(handle, timeoutMs);
+    const attempt = {
+      target,
+      handle,
+      startedAt,
+      isForBuzz,
+      isRelay,
+      cancel,
+      isCancelled: false,
+    };
     pendingAttempt = attempt;
-    attemptCount += 1;
     const connection = await promise.catch(ignoreExpectedError);
     pendingAttempt = null;
     if (attempt.isCancelled) {
       connection?.close();
       wake();
     } else if (connection) {
-      hasLastAttemptFailed = false;
       wake();
       await sessions.runOutgoingSession(connection, target);
-      recordOutcome(attempt, thumbnailOwner);
+      targets.recordSessionEnd(attempt);
     } else {
-      hasLastAttemptFailed = true;
-      backoff.recordFailure(handle, startedAt);
+      targets.recordFailure(attempt);
       // A connect can fail at once, and a buzz ignores the backoff.
-      wake(
-        Math.max(0, startedAt + MIN_BACKOFF_MS - clock.getMonotonicTimeMs()),
-      );
+      wakeAt(startedAt + MIN_BACKOFF_MS);
     }
   }
 
@@ -103,17 +90,18 @@ export function createScheduler({
           sighting &&
           sighting.handle !== null &&
           backoff.isHeardSinceFailure(sighting) &&
-          !sessions
-            .listSessions()
-            .some(session => session.target?.handle === sighting.handle),
+          !sessions.hasOutgoingSession(sighting.handle),
       );
   }
 
-  function isObsolete({target, handle, isForBuzz}, buzzTargets) {
+  /** With a backlog, a link to any phone is useful, because it can relay. */
+  function isObsolete({target, handle, isForBuzz, isRelay}, buzzTargets) {
     if (isForBuzz || buzzTargets.length > 0) {
       return !buzzTargets.some(sighting => sighting.handle === handle);
     }
-    return sessions.isInSession(target) || !selectTarget(false).hasWork;
+    const isUseful =
+      isRelay || targets.isIncomplete(target) || sightings.hasBacklog();
+    return !isUseful || sessions.isInSession(target);
   }
 
   function isBetweenBackgroundBatches() {
@@ -125,18 +113,14 @@ export function createScheduler({
     );
   }
 
-  function fetchNextTarget() {
+  function connectToNextTarget() {
     const nowMs = clock.getMonotonicTimeMs();
-    const {target, hasWork} = selectTarget(
-      hasLastAttemptFailed ||
-        attemptCount % FAIRNESS_ATTEMPT_INTERVAL ===
-          FAIRNESS_ATTEMPT_INTERVAL - 1,
-    );
+    const {target, isRelay, hasWork} = targets.selectTarget();
     if (target) {
       if (nowMs - batchStartedAt >= BACKGROUND_BATCH_INTERVAL_MS) {
         batchStartedAt = nowMs;
       }
-      connectTo(target, false);
+      connectTo(target, {isRelay});
     } else if (hasWork) {
       wake(SCHEDULER_POLL_INTERVAL_MS);
     }
@@ -158,17 +142,11 @@ export function createScheduler({
         cancelAttempt();
       }
     } else if (buzzTargets.length > 0) {
-      connectTo(buzzTargets[0], true);
+      connectTo(buzzTargets[0], {isForBuzz: true});
     } else if (isBetweenBackgroundBatches() && !hasWaitingBuzz) {
-      wake(
-        Math.ceil(
-          batchStartedAt +
-            BACKGROUND_BATCH_INTERVAL_MS -
-            clock.getMonotonicTimeMs(),
-        ),
-      );
+      wakeAt(batchStartedAt + BACKGROUND_BATCH_INTERVAL_MS);
     } else if (sessions.countOutgoingSessions() < MAX_OUTGOING_SESSION_COUNT) {
-      fetchNextTarget();
+      connectToNextTarget();
     }
   }
 

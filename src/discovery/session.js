@@ -3,6 +3,7 @@ import {MAX_REQUESTS_PER_CONNECTION} from '../protocol/limits';
 import {MessageType} from '../protocol/messages';
 import {assertValid} from '../protocol/protocolError';
 import {createLink} from './link';
+import {MIN_FAST_LINK_MTU} from './tuning';
 
 /**
  * Runs the request and response rules of docs/protocol.md on one connection, in either role.
@@ -32,7 +33,7 @@ export function createSession(options) {
     remote: null,
     isFinished: false,
     isClosed: false,
-    getMtu: () => connection.mtu,
+    isSlow: () => connection.mtu < MIN_FAST_LINK_MTU,
     sendUrgently: link.sendUrgently,
     extendDeadline: link.extendDeadline,
     close: link.close,

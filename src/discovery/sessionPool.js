@@ -23,6 +23,10 @@ export function createSessionPool({clock, getIdentity, exchange, onClose}) {
     return listSessions().filter(session => session.target).length;
   }
 
+  function hasOutgoingSession(handle) {
+    return listSessions().some(session => session.target?.handle === handle);
+  }
+
   /** Resolves when the session has closed. */
   function runSession(connection, target) {
     const identity = getIdentity();
@@ -66,12 +70,16 @@ export function createSessionPool({clock, getIdentity, exchange, onClose}) {
       }
     },
 
-    /** Returns whether a session is open with the phone behind `sighting`. */
+    hasOutgoingSession,
+
+    /** Returns whether a session is fetching from the phone behind `sighting`, in either role. */
     isInSession: sighting =>
+      hasOutgoingSession(sighting.handle) ||
       listSessions().some(
-        ({target, remote}) =>
-          target?.handle === sighting.handle ||
-          remote?.ephemeralId === sighting.ephemeralId,
+        ({remote, isFinished}) =>
+          remote?.ephemeralId === sighting.ephemeralId &&
+          !isFinished &&
+          !sighting.isDisputed,
       ),
   };
 }

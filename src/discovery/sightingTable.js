@@ -1,6 +1,10 @@
 import {PEER_TIMEOUT_MS} from '../domain/limits';
 import {smoothRssi} from './signal';
-import {MAX_UNRESOLVED_SIGHTING_COUNT} from './tuning';
+import {
+  MAX_UNRESOLVED_SIGHTING_COUNT,
+  MIN_BACKLOG_COUNT,
+  RECENT_SIGHTING_MS,
+} from './tuning';
 
 /**
  * Tracks what the radio hears: one sighting per ephemeral ID, or per handle while the ID is
@@ -96,7 +100,16 @@ export function createSightingTable(clock) {
     return [...unresolvedSightings];
   }
 
+  function isRecent(sighting) {
+    return (
+      clock.getMonotonicTimeMs() - sighting.lastSeenAt < RECENT_SIGHTING_MS
+    );
+  }
+
   return {
+    isRecent,
+    hasBacklog: () =>
+      listUnresolvedSightings().filter(isRecent).length >= MIN_BACKLOG_COUNT,
     recordSighting,
     removeSighting,
     listUnresolvedSightings,

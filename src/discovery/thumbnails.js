@@ -1,10 +1,18 @@
 import {decodeBase64} from '../domain/bytes';
-import {MAX_THUMBNAILS_PER_RESPONSE, MIN_RELAY_MTU} from '../protocol/limits';
+import {MAX_THUMBNAILS_PER_RESPONSE} from '../protocol/limits';
 import {MessageType} from '../protocol/messages';
-import {decodeOrNull} from '../protocol/protocolError';
+import {assertValid, decodeOrNull} from '../protocol/protocolError';
 import {decodeThumbnail, isThumbnailOfSummary} from '../protocol/thumbnail';
 import {MAX_REQUESTED_THUMBNAIL_COUNT} from './tuning';
 import {isLargeCard} from './wifiDirect';
+
+function hasLargeCard(peer) {
+  return isLargeCard(peer.summary);
+}
+
+function isOwner(session, peer) {
+  return session?.remote.ephemeralId === peer.summary.ephemeralId;
+}
 
 /**
  * Requests and serves thumbnails. A signed summary holds the hash of its thumbnail, so any phone
@@ -24,7 +32,7 @@ export function createThumbnails({
         thumb:
           ephemeralId === summary.ephemeralId
             ? ownThumb
-            : relay.findRelayablePeer(session, ephemeralId)?.card.thumb,
+            : relay.findRelayablePeer(ephemeralId)?.card.thumb,
       }))
       .filter(({thumb}) => thumb)
       .slice(0, MAX_THUMBNAILS_PER_RESPONSE)
@@ -37,17 +45,15 @@ export function createThumbnails({
 
   /** Returns whether `bytes` is the thumbnail that the listed `peer` announces. */
   function storeThumbnail(peer, bytes) {
-    const isExpected =
-      peers.findPeer(peer?.peerId) === peer &&
-      peer?.needsThumbnail &&
-      isThumbnailOfSummary(bytes, peer.summary);
-    if (isExpected) {
-      peers.setThumbnail(
-        peer,
-        decodeOrNull(() => decodeThumbnail(bytes)),
-      );
+    const isListed = peers.findPeer(peer.peerId) === peer;
+    if (!isListed || !isThumbnailOfSummary(bytes, peer.summary)) {
+      return false;
     }
-    return Boolean(isExpected);
+    peers.setThumbnail(
+      peer,
+      decodeOrNull(() => decodeThumbnail(bytes)),
+    );
+    return true;
   }
 
   async function fetchOverBluetooth(session, requestedPeers) {
@@ -64,6 +70,10 @@ export function createThumbnails({
         itemType: MessageType.THUMBNAIL,
         maxItemCount: MAX_THUMBNAILS_PER_RESPONSE,
         onItem({ephemeralId, bytes}) {
+          assertValid(
+            peersById.has(ephemeralId),
+            'Thumbnail was not requested',
+          );
           if (storeThumbnail(peersById.get(ephemeralId), bytes)) {
             storedCount += 1;
           }
@@ -81,18 +91,21 @@ export function createThumbnails({
   }
 
   /** Returns the peers to request in `session`, with the other side itself first. */
-  function selectPeers(session) {
+  function selectPeers(session, allowsRelay) {
     const {urgentPeers, idlePeers} = listMissingThumbnails();
     const missingPeers = [...urgentPeers, ...idlePeers];
-    const remotePeer = missingPeers.find(
-      peer => peer.summary.ephemeralId === session.remote.ephemeralId,
+    // A request to a relay may come back empty, so it does not replace one to the owner.
+    const remotePeers = missingPeers.filter(
+      peer => isOwner(session, peer) && !isOwner(peer.thumbnailSession, peer),
     );
-    const remotePeers = remotePeer ? [remotePeer] : [];
-    if (session.getMtu() < MIN_RELAY_MTU || remotePeers.some(hasLargeCard)) {
+    if (!allowsRelay || remotePeers.some(hasLargeCard)) {
       return remotePeers;
     }
     const otherPeers = missingPeers.filter(
-      peer => peer !== remotePeer && !hasLargeCard(peer),
+      peer =>
+        !isOwner(session, peer) &&
+        !peer.thumbnailSession &&
+        !hasLargeCard(peer),
     );
     return [...remotePeers, ...otherPeers].slice(
       0,
@@ -100,24 +113,22 @@ export function createThumbnails({
     );
   }
 
-  function hasLargeCard(peer) {
-    return isLargeCard(peer.summary);
-  }
-
   /** Requests the most urgent missing thumbnails, and resolves how many arrived. */
-  async function fetchThumbnails(session) {
-    const requestedPeers = selectPeers(session);
+  async function fetchThumbnails(session, allowsRelay) {
+    const requestedPeers = selectPeers(session, allowsRelay);
     if (requestedPeers.length === 0) {
       return 0;
     }
-    const reserved = requestedPeers.slice(0, MAX_THUMBNAILS_PER_RESPONSE);
-    reserved.forEach(peer => (peer.isFetchingThumbnail = true));
+    const reservedPeers = requestedPeers.slice(0, MAX_THUMBNAILS_PER_RESPONSE);
+    reservedPeers.forEach(peer => (peer.thumbnailSession = session));
     try {
       return await (hasLargeCard(requestedPeers[0])
         ? fetchLargeCard(session, requestedPeers[0])
         : fetchOverBluetooth(session, requestedPeers));
     } finally {
-      reserved.forEach(peer => (peer.isFetchingThumbnail = false));
+      reservedPeers
+        .filter(peer => peer.thumbnailSession === session)
+        .forEach(peer => (peer.thumbnailSession = null));
     }
   }
 

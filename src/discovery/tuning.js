@@ -39,6 +39,10 @@ export const LINK_IDLE_TIMEOUT_MS = 5 * SECOND_MS;
 export const LINK_LIFETIME_MS = 30 * SECOND_MS;
 // A session starts no further request after this time.
 export const EXCHANGE_DURATION_MS = 6 * SECOND_MS;
+// With this many unresolved IDs, summaries precede thumbnails and empty rounds repeat.
+export const MIN_BACKLOG_COUNT = 3;
+export const MAX_EMPTY_ROUND_COUNT = 3;
+export const EMPTY_ROUND_DELAY_MS = 300;
 // Smaller batches let the receiver verify while the rest is in transit.
 export const SEND_BATCH_BYTES = 3072;
 
@@ -48,6 +52,7 @@ export const SCHEDULER_POLL_INTERVAL_MS = 250;
 export const MIN_BACKOFF_MS = 250;
 export const MAX_BACKOFF_MS = 8 * SECOND_MS;
 export const MAX_FAILURE_COUNT = 8;
+export const RELAY_FALLBACK_FAILURE_COUNT = 3;
 export const HANDLE_COOLDOWN_MS = MINUTE_MS;
 export const RECENT_SIGHTING_MS = 15 * SECOND_MS;
 export const DELAY_PER_SIGNAL_RANK_MS = 100;
@@ -55,7 +60,10 @@ export const FAIRNESS_ATTEMPT_INTERVAL = 4;
 export const BACKGROUND_BATCH_INTERVAL_MS = 20 * SECOND_MS;
 export const BACKGROUND_BATCH_DURATION_MS = 5 * SECOND_MS;
 
-// Relay and thumbnails.
+// Relay and thumbnails. At MTU 23, 32 summaries would occupy a link for about 7 s.
+export const MIN_FAST_LINK_MTU = 64;
+export const SLOW_LINK_SUMMARY_COUNT = 6;
+export const SLOW_LINK_REQUESTED_ID_COUNT = 32;
 export const MAX_RELAY_RESPONSE_BYTES = 24 * 1024;
 export const NEAREST_THUMBNAIL_COUNT = 12;
 export const MAX_PRIORITY_THUMBNAIL_COUNT = 64;

@@ -6,7 +6,6 @@ import {EPHEMERAL_ID_BYTES, PEER_ID_BYTES, SECRET_KEY_BYTES} from './limits';
 
 const PEER_ID_CONTEXT = encodeUtf8('hereabouts/1/peer-id');
 const EPHEMERAL_ID_CONTEXT = encodeUtf8('hereabouts/1/ephemeral-id');
-const EPHEMERAL_ID_PATTERN = /^[0-9a-f]{8}$/;
 
 function computeTruncatedHash(byteCount, ...parts) {
   return bytesToHex(sha256(concatBytes(...parts)).subarray(0, byteCount));
@@ -37,10 +36,6 @@ export function deriveEphemeralId(publicKey, nonce) {
     publicKey,
     nonce,
   );
-}
-
-export function isEphemeralId(text) {
-  return EPHEMERAL_ID_PATTERN.test(text);
 }
 
 /**

@@ -35,8 +35,5 @@ export const MAX_WIFI_DIRECT_OFFER_BYTES = 96;
 export const MAX_REQUESTED_ID_COUNT = 256;
 export const MAX_SUMMARIES_PER_RESPONSE = 32;
 export const MAX_THUMBNAILS_PER_RESPONSE = 4;
-export const MAX_REQUESTS_PER_CONNECTION = 32;
+export const MAX_REQUESTS_PER_CONNECTION = 64;
 export const MAX_BUZZES_PER_CONNECTION = 4;
-
-// At MTU 23, one full relay response occupies the link for about 7 s.
-export const MIN_RELAY_MTU = 64;

@@ -1,0 +1,105 @@
+import assert from 'node:assert/strict';
+import {parseArgs} from 'node:util';
+import {setFlagsFromString} from 'node:v8';
+import {runInNewContext} from 'node:vm';
+import {sampleIndex} from '../simulation/distributions';
+import {createSeededRandom} from '../simulation/seededRandom';
+import {createEngineTargets} from './engineTargets';
+import {PARSER_TARGETS} from './parserTargets';
+import {startWatchdog} from './watchdog';
+
+const USAGE =
+  'Usage: npm run --silent test:fuzz -- [--seed S] [--case-count N]';
+const USAGE_EXIT_CODE = 2;
+// Processor time, which other processes do not inflate.
+const MAX_CASE_TIME_MS = 1000;
+const MAX_MEMORY_GROWTH_MB = 16;
+
+function parseOptions() {
+  const {values} = parseArgs({
+    options: {
+      seed: {type: 'string', default: '1'},
+      'case-count': {type: 'string', default: '10000'},
+    },
+  });
+  const parseInteger = (name, minimum) => {
+    if (!/^\d{1,10}$/.test(values[name]) || Number(values[name]) < minimum) {
+      throw new RangeError(
+        `--${name} must be an integer >= ${minimum}; received "${values[name]}"`,
+      );
+    }
+    return Number(values[name]);
+  };
+  return {
+    seed: parseInteger('seed', 0),
+    caseCount: parseInteger('case-count', 1),
+  };
+}
+
+function measureMemoryMb() {
+  setFlagsFromString('--expose-gc');
+  const collectGarbage = runInNewContext('gc');
+  // The second collection waits for the buffers that the first one releases.
+  collectGarbage();
+  collectGarbage();
+  const {heapUsed, arrayBuffers} = process.memoryUsage();
+  return (heapUsed + arrayBuffers) / 1e6;
+}
+
+async function runCase(target, random) {
+  const startUsage = process.cpuUsage();
+  const isAccepted = await target.run(random);
+  const timeMs = process.cpuUsage(startUsage).user / 1000;
+  assert.ok(timeMs <= MAX_CASE_TIME_MS, `The case took ${timeMs} ms`);
+  return isAccepted;
+}
+
+async function runFuzzer({seed, caseCount}) {
+  const reportCase = startWatchdog();
+  const engine = createEngineTargets();
+  const targets = [...PARSER_TARGETS, ...engine.targets];
+  const weights = targets.map(target => target.weight);
+  const counts = Object.fromEntries(
+    targets.map(({name}) => [name, {accepted: 0, dropped: 0}]),
+  );
+  let caseName = 'start-up';
+  // Also receives the errors of the engine's own asynchronous work.
+  process.on('uncaughtException', error => {
+    console.error(`Failed with seed ${seed} in ${caseName}:`, error);
+    process.exit(1);
+  });
+
+  await engine.startEngine();
+  const startMemoryMb = measureMemoryMb();
+  for (let index = 0; index < caseCount; index += 1) {
+    const random = createSeededRandom(`fuzz:${seed}:${index}`);
+    const target = targets[sampleIndex(random, weights)];
+    caseName = `case ${index} (${target.name})`;
+    reportCase(index);
+    const isAccepted = await runCase(target, random);
+    counts[target.name][isAccepted ? 'accepted' : 'dropped'] += 1;
+  }
+
+  caseName = 'the final checks';
+  const growthMb = measureMemoryMb() - startMemoryMb;
+  assert.ok(growthMb <= MAX_MEMORY_GROWTH_MB, `Memory grew by ${growthMb} MB`);
+  await engine.assertEngineStops();
+  console.table(counts);
+  console.log(
+    `${caseCount} cases passed with seed ${seed}; memory grew by ${growthMb.toFixed(1)} MB`,
+  );
+}
+
+function main() {
+  let options;
+  try {
+    options = parseOptions();
+  } catch (error) {
+    console.error(`${error.message}\n${USAGE}`);
+    process.exitCode = USAGE_EXIT_CODE;
+    return;
+  }
+  runFuzzer(options);
+}
+
+main();
