@@ -5,6 +5,14 @@ const MAX_BROWSER_DELAY_MS = 2 ** 31 - 1;
 const MAX_BATCH_DURATION_MS = 20;
 // The clock does not catch up on a longer delay.
 const MAX_LAG_MS = 1000;
+const MAX_PROMISE_CHAIN_LENGTH = 50;
+
+/** Lets pending promise chains advance without ending the task, which would start a frame. */
+async function runPromiseContinuations() {
+  for (let count = 0; count < MAX_PROMISE_CHAIN_LENGTH; count += 1) {
+    await null;
+  }
+}
 
 /**
  * Returns a clock that starts at `startTimeMs`, follows real time, and can skip ahead or pause.
@@ -43,7 +51,7 @@ export function createPreviewClock(startTimeMs) {
     }
   }
 
-  function runBatch() {
+  async function runBatch() {
     const lagMs = getRealTimeMs() - getMonotonicTimeMs();
     originMs += Math.max(0, lagMs - MAX_LAG_MS);
     const deadlineMs = performance.now() + MAX_BATCH_DURATION_MS;
@@ -57,6 +65,7 @@ export function createPreviewClock(startTimeMs) {
         queue.removeTimer(timer);
         nowMs = Math.max(nowMs, Math.ceil(timer.dueTimeMs));
         timer.callback();
+        await runPromiseContinuations();
         timer = queue.getEarliestTimer();
       }
     } finally {

@@ -7,7 +7,11 @@
     <title>Hereabouts preview</title>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p style="margin: 45vh 0 0; font-family: sans-serif; text-align: center">
+        Starting the preview. The first load bundles the libraries.
+      </p>
+    </div>
     <script type="module" src="./main.js"></script>
   </body>
 </html>

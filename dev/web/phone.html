@@ -7,7 +7,18 @@
     <title>Hereabouts</title>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p
+        style="
+          margin: 45vh auto 0;
+          color: #b5a7a1;
+          font-family: sans-serif;
+          text-align: center;
+        "
+      >
+        Starting…
+      </p>
+    </div>
     <script type="module" src="./phone/main.js"></script>
   </body>
 </html>

@@ -47,6 +47,7 @@ export function createCrowd({clock, medium}) {
         !peopleByUsername.has(sampleCard.username)
       ) {
         await addPerson(sampleCard);
+        await new Promise(resolve => setTimeout(resolve));
       }
     }
   }

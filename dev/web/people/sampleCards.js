@@ -37,7 +37,7 @@ export const PHONE_B_CARD = {
     {type: 'website', value: 'https://robin.example.com'},
     {type: 'email', value: 'robin@example.com', visible: false},
   ],
-  portrait: createPortrait('robin', '47', {backgroundColor: ['d3e4ff']}),
+  portrait: createPortrait('robin', '58', {backgroundColor: ['d3e4ff']}),
 };
 
 export const NAMED_CARDS = [

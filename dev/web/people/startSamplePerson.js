@@ -6,27 +6,9 @@ import {createSeededRandom} from '../../../test/simulation/seededRandom';
 import {browserRandom} from '../browserRandom';
 import {waitUntil} from '../waitUntil';
 import {drawPortrait} from './drawPortrait';
+import {closeIdleConnections, gateScan} from './sampleRadio';
 
 const RECIPIENT_TIMEOUT_MS = 20 * SECOND_MS;
-
-/**
- * Returns `radio` with a scan that runs only between `enableScan` and `disableScan`.
- * 300 people who all scanned would exchange 45,000 cards on the page's one thread.
- */
-function gateScan(radio) {
-  let scanOptions = null;
-
-  return {
-    gatedRadio: {
-      ...radio,
-      async startScan(options) {
-        scanOptions = options;
-      },
-    },
-    enableScan: () => radio.startScan(scanOptions),
-    disableScan: () => radio.stopScan(),
-  };
-}
 
 /** Resolves the engine configuration of `sampleCard`. The keys are seeded, so a person is the same after a reload. */
 export async function createSampleConfiguration(sampleCard) {
@@ -57,7 +39,7 @@ export function startSamplePerson({clock, radio, configuration}) {
   const {gatedRadio, enableScan, disableScan} = gateScan(radio);
   const peers = new Map();
   const engine = createEngine({
-    radio: gatedRadio,
+    radio: closeIdleConnections(gatedRadio, clock),
     clock,
     random: browserRandom,
     onPeersChange({updatedPeers, removedPeerIds}) {

@@ -1,4 +1,5 @@
 import {RadioError} from '../../../src/domain/radio';
+import {selectAppStatus} from '../../../src/redux/app/appSlice';
 import {selectActiveProfile} from '../../../src/redux/profiles/profilesSlice';
 import {confirmFirstBroadcast} from '../../../src/redux/radar/radarThunks';
 import {startRuntime} from '../../../src/runtime/startRuntime';
@@ -21,8 +22,8 @@ async function startApp(phone) {
     ...services,
     photoPicker: {pickPhoto: pickPhotoFromFile},
   });
-  if (setUpCard) {
-    await ready;
+  await ready;
+  if (setUpCard && selectAppStatus(store.getState()) === 'ready') {
     await setUpPhone(store, setUpCard);
     await store.dispatch(confirmFirstBroadcast());
   }
