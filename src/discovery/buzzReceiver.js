@@ -25,7 +25,6 @@ export function createBuzzReceiver({
   onBuzz,
 }) {
   const receivedMessages = createBoundedMap(MAX_MESSAGE_ID_COUNT);
-  const buzzCountsBySession = new WeakMap();
 
   async function verifySender(session, summaryBytes) {
     const envelope = decodeSummaryEnvelope(summaryBytes);
@@ -87,10 +86,9 @@ export function createBuzzReceiver({
 
   return {
     handleBuzz(session, message) {
-      const buzzCount = (buzzCountsBySession.get(session) ?? 0) + 1;
-      buzzCountsBySession.set(session, buzzCount);
+      session.receivedBuzzCount += 1;
       assertValid(
-        buzzCount <= MAX_BUZZES_PER_CONNECTION,
+        session.receivedBuzzCount <= MAX_BUZZES_PER_CONNECTION,
         'Buzz count exceeds MAX_BUZZES_PER_CONNECTION',
       );
       receiveBuzz(session, message).catch(session.closeAfterError);

@@ -7,7 +7,11 @@ import {
   unsealAck,
 } from '../protocol/buzzEnvelope';
 import {encodeBuzzPayload} from '../protocol/buzzPayload';
-import {CIPHER_NONCE_BYTES, MESSAGE_ID_BYTES} from '../protocol/limits';
+import {
+  CIPHER_NONCE_BYTES,
+  MAX_BUZZES_PER_CONNECTION,
+  MESSAGE_ID_BYTES,
+} from '../protocol/limits';
 import {MessageType} from '../protocol/messages';
 import {decodeOrNull} from '../protocol/protocolError';
 import {BUZZ_ACK_TIMEOUT_MS} from './tuning';
@@ -61,6 +65,7 @@ export function createBuzzSender({clock, random, getSharedSecret, onChange}) {
     const attempt = {session, timer, key: null};
     attempt.promise = new Promise(resolve => (attempt.resolve = resolve));
     buzz.attempt = attempt;
+    session.sentBuzzCount += 1;
     const {keyPair} = session.identity;
     const sharedSecret = await getSharedSecret(keyPair, buzz.publicKey);
     if (buzz.attempt === attempt) {
@@ -87,6 +92,7 @@ export function createBuzzSender({clock, random, getSharedSecret, onChange}) {
     return (
       session.remote?.peerId === buzz.peerId &&
       !session.isFinished &&
+      session.sentBuzzCount < MAX_BUZZES_PER_CONNECTION &&
       (session.target !== null || !buzz.isSent)
     );
   }
@@ -115,9 +121,11 @@ export function createBuzzSender({clock, random, getSharedSecret, onChange}) {
 
     /** Starts an attempt for each waiting buzz whose recipient is the other side of `session`. */
     sendOnSession(session) {
-      listWaitingBuzzes()
-        .filter(buzz => canCarry(session, buzz))
-        .forEach(buzz => startAttempt(buzz, session));
+      for (const buzz of listWaitingBuzzes()) {
+        if (canCarry(session, buzz)) {
+          startAttempt(buzz, session);
+        }
+      }
     },
 
     /** Resolves when no buzz awaits its acknowledgement on `session`. */

@@ -31,6 +31,8 @@ export function createSession(options) {
     target,
     // The ID and `peerId` in the other side's HELLO. Only a verified summary proves them.
     remote: null,
+    sentBuzzCount: 0,
+    receivedBuzzCount: 0,
     isFinished: false,
     isClosed: false,
     isSlow: () => connection.mtu < MIN_FAST_LINK_MTU,

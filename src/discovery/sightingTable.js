@@ -3,6 +3,7 @@ import {smoothRssi} from './signal';
 import {
   MAX_UNRESOLVED_SIGHTING_COUNT,
   MIN_BACKLOG_COUNT,
+  MIN_BACKLOG_RATIO,
   RECENT_SIGHTING_MS,
 } from './tuning';
 
@@ -106,10 +107,18 @@ export function createSightingTable(clock) {
     );
   }
 
+  /** Returns whether more IDs are unresolved than rotation alone explains. */
+  function hasBacklog() {
+    const unresolvedCount = listUnresolvedSightings().filter(isRecent).length;
+    return (
+      unresolvedCount >=
+      Math.max(MIN_BACKLOG_COUNT, MIN_BACKLOG_RATIO * sightingsById.size)
+    );
+  }
+
   return {
     isRecent,
-    hasBacklog: () =>
-      listUnresolvedSightings().filter(isRecent).length >= MIN_BACKLOG_COUNT,
+    hasBacklog,
     recordSighting,
     removeSighting,
     listUnresolvedSightings,

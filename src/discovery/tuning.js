@@ -41,6 +41,7 @@ export const LINK_LIFETIME_MS = 30 * SECOND_MS;
 export const EXCHANGE_DURATION_MS = 6 * SECOND_MS;
 // With this many unresolved IDs, summaries precede thumbnails and empty rounds repeat.
 export const MIN_BACKLOG_COUNT = 3;
+export const MIN_BACKLOG_RATIO = 0.05;
 export const MAX_EMPTY_ROUND_COUNT = 3;
 export const EMPTY_ROUND_DELAY_MS = 300;
 // Smaller batches let the receiver verify while the rest is in transit.

@@ -284,14 +284,11 @@ describe('receiving', () => {
     expect(mara.buzzes).toHaveLength(1);
   });
 
-  test('50 buzzes in 10 s are all acknowledged', async () => {
+  test('a burst of 50 buzzes is acknowledged whole', async () => {
     const {room, alex} = await startPair();
-    const buzzes = [];
 
-    while (buzzes.length < 50) {
-      buzzes.push(alex.startBuzz('mara'));
-      await room.advance(200);
-    }
+    const buzzes = Array.from({length: 50}, () => alex.startBuzz('mara'));
+    await room.advance(BUZZ_TIMEOUT_MS);
 
     expect(buzzes.filter(buzz => buzz.status === 'delivered')).toHaveLength(50);
   });

@@ -4,6 +4,7 @@ import {
   SCHEDULER_POLL_INTERVAL_MS,
 } from '../../src/discovery/tuning';
 import {ScanMode} from '../../src/domain/radio';
+import {MessageType} from '../../src/protocol/messages';
 import {buildSummary} from '../protocol/fixtures';
 import {createRoom, DISCOVERY_MS} from './support/room';
 import {createScriptedPeer, createServingScript} from './support/scriptedPeer';
@@ -120,4 +121,43 @@ test('returning to the foreground does not wait for the next batch', async () =>
   await room.advance(1000);
 
   expect(alex.listUsernames()).toEqual(['mara', 'noor']);
+});
+
+test('a phone whose timers run only once a second lists a peer and receives its buzz', async () => {
+  const room = createRoom();
+  const alex = room.addPhone('alex', {
+    scanMode: ScanMode.BACKGROUND,
+    tickMs: 1000,
+  });
+  const mara = room.addPhone('mara');
+  await room.advance(10000);
+
+  const buzz = mara.startBuzz('alex');
+  await room.advance(3000);
+
+  expect(alex.listUsernames()).toEqual(['mara']);
+  expect(buzz.status).toBe('delivered');
+});
+
+test('a listed peer is asked for the card of a phone that keeps failing', async () => {
+  const room = createRoom();
+  const [relay, unreachable] = ['relay', 'mara'].map(name =>
+    buildSummary(name),
+  );
+  createScriptedPeer(room).advertise(
+    relay.ephemeralId,
+    createServingScript(relay, {
+      [MessageType.SUMMARY_REQUEST]: ({ephemeralIds}) =>
+        [relay, unreachable]
+          .filter(summary => ephemeralIds.includes(summary.ephemeralId))
+          .map(({bytes}) => ({type: MessageType.SUMMARY, bytes})),
+    }),
+  );
+  const alex = room.addPhone('alex');
+  await room.advance(DISCOVERY_MS);
+
+  createScriptedPeer(room).advertise(unreachable.ephemeralId);
+  await room.advance(20000);
+
+  expect(alex.listUsernames()).toEqual(['mara', 'relay']);
 });

@@ -12,9 +12,21 @@ import {createVirtualClock} from '../../simulation/virtualClock';
 export const DISCOVERY_MS = 3000;
 export const OUT_OF_RANGE_POSITION = {x: 1000, y: 0};
 
+/** Returns a view of `clock` whose timers fire only at multiples of `tickMs`. */
+function delayTimersToTicks(clock, tickMs) {
+  return {
+    ...clock,
+    setTimeout(callback, delayMs) {
+      const nowMs = clock.getMonotonicTimeMs();
+      const tickCount = Math.floor((nowMs + delayMs) / tickMs) + 1;
+      return clock.setTimeout(callback, tickCount * tickMs - nowMs);
+    },
+  };
+}
+
 /** Returns a running engine that records everything it reports. */
 function createPhone(room, name, options) {
-  const {position, mtu, platform, card, scanMode, setUpRadio} = options;
+  const {position, mtu, platform, card, scanMode, tickMs, setUpRadio} = options;
   const radio = room.medium.addRadio({position, mtu, platform});
   const clock = createPhoneClock(room.clock);
   const peersById = new Map();
@@ -38,7 +50,7 @@ function createPhone(room, name, options) {
         return radio.startAdvertising(advertisement);
       },
     },
-    clock,
+    clock: tickMs ? delayTimersToTicks(clock, tickMs) : clock,
     random: createSeededRandom(`phone:${name}:${room.phoneCount}`),
     verifySignature(signature, message, publicKey) {
       phone.verificationCount += 1;
