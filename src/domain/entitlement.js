@@ -1,7 +1,7 @@
-/** Returns whether `account` has Pro at `nowMs`. A null `proExpiresAt` never expires. */
-export function hasProAccess(account, nowMs) {
-  if (!account?.isPro) {
+/** Returns whether `entitlement` gives Pro at `nowMs`. A null `proExpiresAt` never expires. */
+export function hasProAccess(entitlement, nowMs) {
+  if (!entitlement?.isPro) {
     return false;
   }
-  return account.proExpiresAt === null || nowMs < account.proExpiresAt;
+  return entitlement.proExpiresAt === null || nowMs < entitlement.proExpiresAt;
 }

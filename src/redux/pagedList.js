@@ -9,6 +9,7 @@ export const INITIAL_LIST = {
   itemsQuery: '',
   items: [],
   hasMore: false,
+  isRequested: false,
   isLoaded: false,
 };
 
@@ -16,10 +17,12 @@ export const INITIAL_LIST = {
 export const listReducers = {
   queryChanged(state, {payload: query}) {
     state.list.query = query;
+    state.list.isRequested = true;
   },
-  /** Ignores a page that no longer continues the list, because the query or the items changed. */
+  /** Ignores a page that arrives after the list was released, or its query or last item changed. */
   pageLoaded({list}, {payload: {query, cursorId, items, hasMore}}) {
     if (
+      !list.isRequested ||
       query !== list.query ||
       (cursorId && cursorId !== list.items.at(-1)?.id)
     ) {
@@ -42,7 +45,7 @@ export function upsertListItems(list, records, timeKey, getSearchText) {
   }
   const compareItems = (a, b) =>
     b[timeKey] - a[timeKey] || (a.id < b.id ? 1 : -1);
-  const terms = parseSearchTerms(list.query);
+  const terms = parseSearchTerms(list.itemsQuery);
   const lastItem = list.items.at(-1);
   const belongsInList = record =>
     (!list.hasMore ||
@@ -58,8 +61,17 @@ export function upsertListItems(list, records, timeKey, getSearchText) {
   ].sort(compareItems);
 }
 
-/** Returns the thunk creators `loadFirstPage(query)` and `loadNextPage()` of one list. */
-export function createListThunks({actions, selectList, listRecords, timeKey}) {
+/**
+ * Returns the thunk creators `loadFirstPage(query)` and `loadNextPage()` of one list.
+ * The optional `prepareRecords(dispatch)` is awaited before a first page is read.
+ */
+export function createListThunks({
+  actions,
+  selectList,
+  listRecords,
+  timeKey,
+  prepareRecords,
+}) {
   function loadPage(lastItem) {
     return async (dispatch, getState, {database}) => {
       const {query} = selectList(getState());
@@ -80,13 +92,14 @@ export function createListThunks({actions, selectList, listRecords, timeKey}) {
   }
 
   return {
-    loadFirstPage: query => dispatch => {
+    loadFirstPage: query => async dispatch => {
       dispatch(actions.queryChanged(query));
-      return dispatch(loadPage(null));
+      await prepareRecords?.(dispatch);
+      await dispatch(loadPage(null));
     },
     loadNextPage: () => async (dispatch, getState) => {
-      const {items, hasMore} = selectList(getState());
-      if (hasMore) {
+      const {query, itemsQuery, items, hasMore} = selectList(getState());
+      if (hasMore && query === itemsQuery) {
         await dispatch(loadPage(items.at(-1)));
       }
     },

@@ -1,16 +1,17 @@
 import {i18n} from '../assets/i18n';
 import {HOUR_MS} from '../domain/limits';
 import {selectAutoOffHours} from '../redux/account/accountSlice';
-import {saveAccountChanges} from '../redux/account/accountThunks';
-import {selectIsForeground} from '../redux/device/deviceSlice';
-import {selectHasProAccess} from '../redux/pro/proSlice';
 import {selectLoadedAccountId} from '../redux/app/selectLoadedAccountId';
+import {selectIsForeground} from '../redux/device/deviceSlice';
+import {ignoreServiceError} from '../redux/ignoreServiceError';
+import {selectHasProAccess} from '../redux/pro/proSlice';
 import {
   backgroundServiceChanged,
   radarDisabled,
   radarPaused,
 } from '../redux/radar/radarSlice';
 import {selectNeedsBackgroundService} from '../redux/radar/radarStatusSelectors';
+import {storeBackgroundRadarState} from '../redux/radar/radarThunks';
 import {observeStore} from './observeStore';
 import {startTimeout} from './timerControls';
 
@@ -53,11 +54,13 @@ export function startBackgroundRadar({
   let queue = Promise.resolve();
 
   function showStopReason(reason, values) {
-    notifications.showRadarStopped({
-      title: i18n.t('notifications.stopped.title'),
-      body: i18n.t(`notifications.stopped.${reason}`, values),
-      channelName: i18n.t('notifications.radar.channel'),
-    });
+    notifications
+      .showRadarStopped({
+        title: i18n.t('notifications.stopped.title'),
+        body: i18n.t(`notifications.stopped.${reason}`, values),
+        channelName: i18n.t('notifications.radar.channel'),
+      })
+      .catch(ignoreServiceError);
   }
 
   async function startService() {
@@ -68,11 +71,13 @@ export function startBackgroundRadar({
     }
     isStarted = true;
     store.dispatch(backgroundServiceChanged(true));
-    await runTask(saveAccountChanges({isBackgroundRadarActive: true}));
-    await notifications.showRadarStatus({
-      ...getStatusText(),
-      stopLabel: i18n.t('notifications.radar.stop'),
-    });
+    await runTask(storeBackgroundRadarState());
+    await notifications
+      .showRadarStatus({
+        ...getStatusText(),
+        stopLabel: i18n.t('notifications.radar.stop'),
+      })
+      .catch(ignoreServiceError);
   }
 
   async function stopService() {
@@ -86,10 +91,10 @@ export function startBackgroundRadar({
     }
     isStarted = false;
     store.dispatch(backgroundServiceChanged(false));
-    // Cleared before the service stops, so a deliberate stop is never reported as a pause.
-    await runTask(saveAccountChanges({isBackgroundRadarActive: false}));
-    await backgroundService.stop();
-    await notifications.cancelRadarStatus();
+    // Stored before the service stops, so a deliberate stop is never reported as a pause.
+    await runTask(storeBackgroundRadarState());
+    await backgroundService.stop().catch(ignoreServiceError);
+    await notifications.cancelRadarStatus().catch(ignoreServiceError);
   }
 
   async function synchronizeService() {
@@ -102,12 +107,13 @@ export function startBackgroundRadar({
     } else if (isNeeded && !isStarted) {
       // The service failed to start, so the radar ends here; the next opening says so.
       store.dispatch(radarPaused());
+      await runTask(storeBackgroundRadarState());
     }
   }
 
   const stopFunctions = [
     observeStore(store, selectServiceInputs, () => {
-      queue = queue.then(synchronizeService, synchronizeService);
+      queue = queue.then(synchronizeService);
     }),
     observeStore(store, selectActiveAutoOffHours, hours => {
       if (hours === null) {

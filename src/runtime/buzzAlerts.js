@@ -5,6 +5,7 @@ import {
   selectBuzzAlert,
   selectRecentBuzzes,
 } from '../redux/buzzes/buzzesSlice';
+import {ignoreServiceError} from '../redux/ignoreServiceError';
 import {observeStore} from './observeStore';
 import {startTimeout} from './timerControls';
 
@@ -18,14 +19,16 @@ export function startBuzzAlerts({clock, haptics, notifications, store}) {
       ({id}) => id === buzzId,
     );
     if (buzz) {
-      notifications.showBuzz({
-        peerId: buzz.peerId,
-        title: i18n.t('notifications.buzz.title', {
-          username: buzz.card.username,
-        }),
-        body: buzz.text,
-        channelName: i18n.t('notifications.buzz.channel'),
-      });
+      notifications
+        .showBuzz({
+          peerId: buzz.peerId,
+          title: i18n.t('notifications.buzz.title', {
+            username: buzz.card.username,
+          }),
+          body: buzz.text,
+          channelName: i18n.t('notifications.buzz.channel'),
+        })
+        .catch(ignoreServiceError);
     }
   }
 

@@ -5,9 +5,9 @@ import {
   selectIsPermissionGranted,
 } from '../redux/device/deviceSlice';
 import {refreshDevice} from '../redux/device/deviceThunks';
-import {applyEntitlement, synchronizeProAccess} from '../redux/pro/proThunks';
+import {applyEntitlement} from '../redux/pro/proThunks';
+import {synchronizeProAccess} from '../redux/pro/synchronizeProAccess';
 import {radarDisabled} from '../redux/radar/radarSlice';
-import {detectPausedRadar} from '../redux/radar/radarThunks';
 import {observeStore} from './observeStore';
 
 /** Feeds the phone's events into the store. Returns the function that stops it. */
@@ -23,7 +23,6 @@ export function startDeviceSubscriptions(context) {
     updateDevice({isForeground});
     if (isForeground) {
       runTask(refreshDevice());
-      runTask(detectPausedRadar());
     }
   }
 

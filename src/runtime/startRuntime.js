@@ -2,6 +2,7 @@ import {createDatabase} from '../database/createDatabase';
 import {createEngine} from '../discovery/createEngine';
 import {loadApp} from '../redux/app/appThunks';
 import {receiveBuzz} from '../redux/buzzes/receiveBuzz';
+import {ignoreServiceError} from '../redux/ignoreServiceError';
 import {ignoreStorageError} from '../redux/ignoreStorageError';
 import {applyPeerChanges} from '../redux/radar/applyPeerChanges';
 import {selectThumbnailPriority} from '../redux/radar/peerSelectors';
@@ -68,7 +69,7 @@ export function startRuntime(services) {
   ];
 
   // A file that cannot be removed now is tried again at the next start.
-  temporaryFiles.removeAll().catch(() => {});
+  temporaryFiles.removeAll().catch(ignoreServiceError);
 
   return {
     store,

@@ -1,10 +1,15 @@
 import {MINUTE_MS, PURGE_INTERVAL_MS, SECOND_MS} from '../domain/limits';
-import {selectProExpiresAt} from '../redux/account/accountSlice';
 import {selectLoadedAccountId} from '../redux/app/selectLoadedAccountId';
+import {selectRecentBuzzes} from '../redux/buzzes/buzzesSlice';
 import {selectIsForeground} from '../redux/device/deviceSlice';
-import {selectHasProAccess} from '../redux/pro/proSlice';
-import {synchronizeProAccess} from '../redux/pro/proThunks';
-import {selectWallOffsetMs} from '../redux/time/timeSlice';
+import {selectEncounters} from '../redux/history/historySlice';
+import {selectEntitlement, selectHasProAccess} from '../redux/pro/proSlice';
+import {synchronizeProAccess} from '../redux/pro/synchronizeProAccess';
+import {
+  detectPausedRadar,
+  storeBackgroundRadarState,
+} from '../redux/radar/radarThunks';
+import {selectNowMs} from '../redux/time/timeSlice';
 import {purgeExpiredRecords, tickClock} from '../redux/time/timeThunks';
 import {observeStore} from './observeStore';
 import {startInterval, startTimeout} from './timerControls';
@@ -21,19 +26,34 @@ function selectTickIntervalMs(state) {
     : BACKGROUND_TICK_INTERVAL_MS;
 }
 
-/** `wallOffsetMs` is included so that the timer is set again when the clock jumps. */
-function selectProDeadline(state) {
+/**
+ * Returns the earliest time at which Pro or a listed record expires, or `Infinity`.
+ * `nowMs` is included so that each tick sets the timer again, in case the clock has jumped.
+ */
+function selectNextExpiry(state) {
+  const expiryTimes = [
+    selectHasProAccess(state) ? selectEntitlement(state).proExpiresAt : null,
+    selectEncounters(state).at(-1)?.expiresAt,
+    selectRecentBuzzes(state).at(-1)?.expiresAt,
+  ];
   return {
-    expiresAt: selectHasProAccess(state) ? selectProExpiresAt(state) : null,
-    wallOffsetMs: selectWallOffsetMs(state),
+    expiresAt: selectLoadedAccountId(state)
+      ? Math.min(...expiryTimes.map(time => time ?? Infinity))
+      : Infinity,
+    nowMs: selectNowMs(state),
   };
 }
 
-/** Runs the clock tick, the hourly purge and the Pro expiry. Returns the function that stops them. */
+/**
+ * Runs the hourly purge and the tick, which applies what depends on time and retries failed writes.
+ * Returns the function that stops them.
+ */
 export function startTimers({clock, store, runTask}) {
   function handleTick() {
-    runTask(tickClock());
     runTask(synchronizeProAccess());
+    runTask(tickClock());
+    runTask(detectPausedRadar());
+    runTask(storeBackgroundRadarState());
   }
 
   const stopFunctions = [
@@ -53,8 +73,8 @@ export function startTimers({clock, store, runTask}) {
           )
         : undefined,
     ),
-    observeStore(store, selectProDeadline, ({expiresAt}) =>
-      expiresAt === null
+    observeStore(store, selectNextExpiry, ({expiresAt}) =>
+      expiresAt === Infinity
         ? undefined
         : startTimeout(
             clock,

@@ -63,7 +63,7 @@ export function createPhone({
     kill() {
       phone.processClock?.dispose();
       unsubscribeFunctions.splice(0).forEach(unsubscribe => unsubscribe());
-      radio.controls?.killProcess();
+      radio.controls?.killProcess?.();
       databaseDriver.controls.killProcess();
     },
 

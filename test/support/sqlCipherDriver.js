@@ -28,7 +28,7 @@ export function createSqlCipherDriver(filePath, {isDurable = false} = {}) {
   }
 
   async function execute(database, sql, params) {
-    onStatement?.(sql);
+    await onStatement?.(sql);
     if (!openDatabases.has(database)) {
       // The process was killed, so its code never continues.
       return new Promise(() => {});
@@ -72,7 +72,7 @@ export function createSqlCipherDriver(filePath, {isDurable = false} = {}) {
       setDiskFull(nextIsDiskFull) {
         isDiskFull = nextIsDiskFull;
       },
-      /** Calls `listener(sql)` before each statement; null removes it. */
+      /** Awaits `listener(sql)` before each statement, so it can delay or fail one. Null removes it. */
       setStatementListener(listener) {
         onStatement = listener;
       },

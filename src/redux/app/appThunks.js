@@ -1,6 +1,6 @@
 import {getAccount} from '../../database/accountRepository';
 import {listBlocks} from '../../database/blockRepository';
-import {failPendingBuzzes, listBuzzes} from '../../database/buzzRepository';
+import {listBuzzes} from '../../database/buzzRepository';
 import {listContactPeerIds} from '../../database/contactRepository';
 import {listProfiles} from '../../database/profileRepository';
 import {accountLoaded} from '../account/accountSlice';
@@ -9,9 +9,10 @@ import {buzzesLoaded} from '../buzzes/buzzesSlice';
 import {savedPeerIdsLoaded} from '../contacts/contactsSlice';
 import {refreshDevice} from '../device/deviceThunks';
 import {ignoreStorageError} from '../ignoreStorageError';
-import {synchronizeProAccess} from '../pro/proThunks';
+import {selectHasProAccess} from '../pro/proSlice';
+import {synchronizeProAccess} from '../pro/synchronizeProAccess';
 import {profilesLoaded} from '../profiles/profilesSlice';
-import {detectPausedRadar} from '../radar/radarThunks';
+import {radarPaused} from '../radar/radarSlice';
 import {clockCheckpointRestored} from '../time/timeSlice';
 import {purgeExpiredRecords} from '../time/timeThunks';
 import {
@@ -25,11 +26,8 @@ function loadStoredData() {
   return async (dispatch, getState, {clock, database}) => {
     const account = (await database.open()) ? await getAccount(database) : null;
     if (!account) {
-      // After a failed Delete all data, the store may still hold what the file no longer does.
-      dispatch(stateCleared());
       return;
     }
-    await failPendingBuzzes(database).catch(ignoreStorageError);
     dispatch(profilesLoaded(await listProfiles(database)));
     dispatch(blocksLoaded(await listBlocks(database)));
     dispatch(buzzesLoaded(await listBuzzes(database)));
@@ -45,7 +43,9 @@ function loadStoredData() {
     // A full disk must not lock the user out of their data; the next tick retries these writes.
     await dispatch(purgeExpiredRecords()).catch(ignoreStorageError);
     await dispatch(synchronizeProAccess()).catch(ignoreStorageError);
-    await dispatch(detectPausedRadar()).catch(ignoreStorageError);
+    if (account.isBackgroundRadarActive && selectHasProAccess(getState())) {
+      dispatch(radarPaused());
+    }
   };
 }
 
@@ -65,7 +65,10 @@ export function loadApp() {
   };
 }
 
-/** Removes everything that the app has stored. A failure leads to the recovery screen. */
+/**
+ * Removes everything that the app has stored. If one removal fails, the others still happen, and
+ * the recovery screen follows.
+ */
 export function deleteAllData() {
   return async (
     dispatch,
@@ -74,17 +77,15 @@ export function deleteAllData() {
   ) => {
     // The radio stops as soon as the status is not 'ready'.
     dispatch(loadingStarted());
-    try {
-      await database.erase();
-      await Promise.all([
-        temporaryFiles.removeAll(),
-        notifications.cancelAll(),
-      ]);
-    } catch {
-      dispatch(loadingFailed());
-      return;
-    }
+    const [erasure] = await Promise.allSettled([database.erase()]);
+    const removals = await Promise.allSettled([
+      temporaryFiles.removeAll(),
+      notifications.cancelAll(),
+    ]);
     dispatch(stateCleared());
-    dispatch(loadingFinished());
+    const hasFailed = [erasure, ...removals].some(
+      ({status}) => status === 'rejected',
+    );
+    dispatch(hasFailed ? loadingFailed() : loadingFinished());
   };
 }

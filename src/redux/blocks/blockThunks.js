@@ -4,8 +4,8 @@ import {
   replaceBlock,
   updateBlockSenderTag,
 } from '../../database/blockRepository';
+import {findSenderTag} from '../../database/buzzRepository';
 import {createBlock} from '../../domain/block';
-import {selectLatestBuzz} from '../buzzes/buzzesSlice';
 import {findPerson} from '../people/peopleThunks';
 import {blocksLoaded, selectBlocks} from './blocksSlice';
 
@@ -27,14 +27,16 @@ export function blockPerson(peerId) {
     if (!person) {
       return {error: 'not_found'};
     }
-    const senderTag =
-      selectLatestBuzz(getState(), peerId, 'in')?.senderTag ??
-      selectBlocks(getState()).find(block => block.peerId === peerId)
-        ?.senderTag ??
-      null;
-    const block = createBlock(person, senderTag, clock.getTimeMs());
     return dispatch(
-      changeBlocks(transaction => replaceBlock(transaction, block)),
+      changeBlocks(async transaction => {
+        const senderTag =
+          (await findSenderTag(transaction, peerId)) ??
+          selectBlocks(getState()).find(block => block.peerId === peerId)
+            ?.senderTag ??
+          null;
+        const block = createBlock(person, senderTag, clock.getTimeMs());
+        await replaceBlock(transaction, block);
+      }),
     );
   };
 }

@@ -2,9 +2,10 @@ import {createSelector, createSlice, original} from '@reduxjs/toolkit';
 import {excludeBlocked} from '../../domain/block';
 import {isExpired} from '../../domain/expiry';
 import {selectBlocks} from '../blocks/blocksSlice';
+import {STABLE_RESULT} from '../memoizeOptions';
 import {applyPhoto, photoAdded} from '../people/photoAdded';
 import {recordTimesShifted, recordsPurged} from '../time/timeActions';
-import {selectNowMs} from '../time/timeSlice';
+import {selectRecordTimeMs} from '../time/timeSlice';
 
 export const buzzesSlice = createSlice({
   name: 'buzzes',
@@ -13,10 +14,15 @@ export const buzzesSlice = createSlice({
     items: [],
     // The current burst, `{buzzId, additionalCount, isBannerVisible}`. It raises one alert.
     alert: null,
+    // Unsent text, which outlives Peer Detail. It is not stored.
+    draftsByPeerId: {},
   },
   reducers: {
+    /** A buzz whose outcome was never stored counts as failed. */
     buzzesLoaded(state, {payload: buzzes}) {
-      state.items = buzzes;
+      state.items = buzzes.map(buzz =>
+        buzz.status === 'sent' ? {...buzz, status: 'failed'} : buzz,
+      );
     },
     buzzAdded(state, {payload: {buzz, deletedIds = []}}) {
       state.items = [
@@ -28,6 +34,14 @@ export const buzzesSlice = createSlice({
       state.items = original(state).items.map(buzz =>
         buzzIds.includes(buzz.id) ? {...buzz, ...changes} : buzz,
       );
+    },
+    /** A null `text` discards the draft. */
+    buzzDraftChanged(state, {payload: {peerId, text}}) {
+      if (text === null) {
+        delete state.draftsByPeerId[peerId];
+      } else {
+        state.draftsByPeerId[peerId] = text;
+      }
     },
     buzzAlerted(state, {payload: {buzzId, isBannerVisible}}) {
       if (state.alert) {
@@ -64,13 +78,7 @@ export const buzzesSlice = createSlice({
   },
   selectors: {
     selectBuzzAlert: state => state.alert,
-    /** Returns the newest buzz with `peerId`, optionally in one `direction`, or null. */
-    selectLatestBuzz: (state, peerId, direction) =>
-      state.items.find(
-        buzz =>
-          buzz.peerId === peerId &&
-          (!direction || buzz.direction === direction),
-      ) ?? null,
+    selectBuzzDraft: (state, peerId) => state.draftsByPeerId[peerId] ?? null,
   },
 });
 
@@ -79,10 +87,17 @@ export const {
   buzzAlertEnded,
   buzzAlerted,
   buzzBannerDismissed,
+  buzzDraftChanged,
   buzzesLoaded,
   buzzesUpdated,
 } = buzzesSlice.actions;
-export const {selectBuzzAlert, selectLatestBuzz} = buzzesSlice.selectors;
+export const {selectBuzzAlert, selectBuzzDraft} = buzzesSlice.selectors;
+
+/** Returns the newest buzz with `peerId`, or null if there is none or it has expired. */
+export function selectLatestBuzz(state, peerId) {
+  const buzz = state.buzzes.items.find(item => item.peerId === peerId);
+  return buzz && !isExpired(buzz, selectRecordTimeMs(state)) ? buzz : null;
+}
 
 const selectUnblockedBuzzes = createSelector(
   [state => state.buzzes.items, selectBlocks],
@@ -91,8 +106,9 @@ const selectUnblockedBuzzes = createSelector(
 
 /** The buzzes of the last 24 hours with people who are not blocked, newest first. */
 export const selectRecentBuzzes = createSelector(
-  [selectUnblockedBuzzes, selectNowMs],
+  [selectUnblockedBuzzes, selectRecordTimeMs],
   (buzzes, nowMs) => buzzes.filter(buzz => !isExpired(buzz, nowMs)),
+  STABLE_RESULT,
 );
 
 export const selectUnreadBuzzCount = createSelector(

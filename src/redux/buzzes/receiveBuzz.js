@@ -14,7 +14,7 @@ import {saveBlockSenderTag} from '../blocks/blockThunks';
 import {selectBlocks} from '../blocks/blocksSlice';
 import {selectIsPeerSaved} from '../contacts/contactsSlice';
 import {selectIsForeground} from '../device/deviceSlice';
-import {readRecordTime} from '../time/timeThunks';
+import {runTimedTransaction} from '../time/timeThunks';
 import {
   buzzAdded,
   buzzAlerted,
@@ -30,38 +30,50 @@ function selectIsInAudience(state, peerId) {
   );
 }
 
-/** Stores and announces an authentic buzz, unless it is blocked, muted or over the limits. */
-export function receiveBuzz({person, senderTag, text}) {
-  return async (dispatch, getState, {database, generateId}) => {
-    const block = findBlock(selectBlocks(getState()), {...person, senderTag});
-    if (block && block.senderTag !== senderTag) {
-      await dispatch(saveBlockSenderTag(block.peerId, senderTag));
-    }
-    if (block || !selectIsInAudience(getState(), person.peerId)) {
-      return;
-    }
+function createBuzz({person, senderTag, text}, id, nowMs) {
+  return {
+    ...getPerson(person),
+    id,
+    direction: 'in',
+    senderTag,
+    text,
+    at: nowMs,
+    expiresAt: getExpiryTime(nowMs),
+    status: 'received',
+    usesQuota: false,
+    isRead: false,
+  };
+}
 
-    const at = await dispatch(readRecordTime());
-    const buzz = {
-      ...getPerson(person),
-      id: generateId(),
-      direction: 'in',
-      senderTag,
-      text,
-      at,
-      expiresAt: getExpiryTime(at),
-      status: 'received',
-      usesQuota: false,
-      isRead: false,
-    };
-    const deletedIds = await database.transaction(async transaction => {
-      if (exceedsReceiveLimit(await listBuzzHeaders(transaction), buzz, at)) {
-        return null;
+/** Stores and announces an authentic buzz, unless it is blocked, muted or over the limits. */
+export function receiveBuzz(message) {
+  return async (dispatch, getState, {generateId}) => {
+    // The checks run inside the transaction, so a block or setting that was being written applies.
+    async function storeBuzz(transaction, nowMs) {
+      const buzz = createBuzz(message, generateId(), nowMs);
+      const block = findBlock(selectBlocks(getState()), buzz);
+      if (
+        block ||
+        !selectIsInAudience(getState(), buzz.peerId) ||
+        exceedsReceiveLimit(await listBuzzHeaders(transaction), buzz, nowMs)
+      ) {
+        return {block};
       }
       await insertBuzz(transaction, buzz);
-      return deleteExcessReceivedBuzzes(transaction, MAX_RECEIVED_BUZZ_COUNT);
-    });
-    if (deletedIds) {
+      const deletedIds = await deleteExcessReceivedBuzzes(
+        transaction,
+        MAX_RECEIVED_BUZZ_COUNT,
+      );
+      return {buzz, deletedIds};
+    }
+
+    const {block, buzz, deletedIds} = await dispatch(
+      runTimedTransaction(storeBuzz),
+    );
+    if (block && block.senderTag !== message.senderTag) {
+      await dispatch(saveBlockSenderTag(block.peerId, message.senderTag));
+    }
+    if (buzz) {
       dispatch(buzzAdded({buzz, deletedIds}));
       dispatch(
         buzzAlerted({

@@ -12,7 +12,7 @@ import {selectBlocks} from '../blocks/blocksSlice';
 import {ignoreStorageError} from '../ignoreStorageError';
 import {PRO_REQUIRED, checkProAccess} from '../pro/checkProAccess';
 import {selectPeer} from '../radar/radarSlice';
-import {readRecordTime} from '../time/timeThunks';
+import {runTimedTransaction} from '../time/timeThunks';
 import {buzzAdded, buzzesUpdated} from './buzzesSlice';
 
 const CHANGES_BY_ENGINE_RESULT = {
@@ -20,6 +20,21 @@ const CHANGES_BY_ENGINE_RESULT = {
   unacknowledged: {status: 'failed', usesQuota: true},
   not_connected: {status: 'failed', usesQuota: false},
 };
+
+function createBuzz(peer, text, id, nowMs) {
+  return {
+    ...getPerson(peer),
+    id,
+    direction: 'out',
+    senderTag: null,
+    text,
+    at: nowMs,
+    expiresAt: getExpiryTime(nowMs),
+    status: 'sent',
+    usesQuota: true,
+    isRead: true,
+  };
+}
 
 /**
  * Sends `input` to a peer in range. Resolves `{status}` with 'delivered' or 'failed'. A refusal
@@ -40,30 +55,18 @@ export function sendBuzz(peerId, input) {
       return {error: 'out_of_range'};
     }
 
-    const at = await dispatch(readRecordTime());
-    const buzz = {
-      ...getPerson(peer),
-      id: generateId(),
-      direction: 'out',
-      senderTag: null,
-      text,
-      at,
-      expiresAt: getExpiryTime(at),
-      status: 'sent',
-      usesQuota: true,
-      isRead: true,
-    };
-    const limit = await database.transaction(async transaction => {
-      const sendLimit = getSendLimit(
-        await listBuzzHeaders(transaction),
-        peerId,
-        at,
-      );
-      if (!sendLimit) {
-        await insertBuzz(transaction, buzz);
+    async function storeBuzz(transaction, nowMs) {
+      const buzzes = await listBuzzHeaders(transaction);
+      const limit = getSendLimit(buzzes, peerId, nowMs);
+      if (limit) {
+        return {limit};
       }
-      return sendLimit;
-    });
+      const buzz = createBuzz(peer, text, generateId(), nowMs);
+      await insertBuzz(transaction, buzz);
+      return {buzz};
+    }
+
+    const {buzz, limit} = await dispatch(runTimedTransaction(storeBuzz));
     if (limit) {
       return limit;
     }
@@ -71,7 +74,7 @@ export function sendBuzz(peerId, input) {
 
     const changes =
       CHANGES_BY_ENGINE_RESULT[await engine.sendBuzz({peerId, text})];
-    // The outcome is reported even if it cannot be stored; the next start marks the row as failed.
+    // The outcome is reported even if it cannot be stored; the next start shows it as failed.
     await updateBuzzStatus(database, buzz.id, changes).catch(
       ignoreStorageError,
     );

@@ -6,6 +6,7 @@ import {
   replaceContact,
 } from '../../database/contactRepository';
 import {MAX_NOTE_LENGTH} from '../../domain/limits';
+import {mergePerson} from '../../domain/person';
 import {countCodePoints} from '../../domain/text';
 import {buildVCards} from '../../domain/vCard';
 import {createListThunks} from '../pagedList';
@@ -92,14 +93,26 @@ export function deleteContacts(contactIds) {
   };
 }
 
+/** A person who was saved again since the deletion keeps the newer card, and a note added since. */
 export function restoreContacts(contacts) {
   return async (dispatch, getState, {database}) => {
+    const restoredContacts = [];
     await database.transaction(async transaction => {
       for (const contact of contacts) {
-        await replaceContact(transaction, contact);
+        const stored = await findContactByPeerId(transaction, contact.peerId);
+        const restoredContact = stored
+          ? {
+              ...contact,
+              ...mergePerson(contact, stored),
+              id: stored.id,
+              note: stored.note || contact.note,
+            }
+          : contact;
+        await replaceContact(transaction, restoredContact);
+        restoredContacts.push(restoredContact);
       }
     });
-    dispatch(contactsStored(contacts));
+    dispatch(contactsStored(restoredContacts));
     return {};
   };
 }

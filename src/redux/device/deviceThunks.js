@@ -1,4 +1,5 @@
 import {getFieldUrl} from '../../domain/fieldLink';
+import {ignoreServiceError} from '../ignoreServiceError';
 import {
   deviceChanged,
   permissionDenied,
@@ -6,8 +7,7 @@ import {
   selectIsPermissionGranted,
 } from './deviceSlice';
 
-/** Reads the permissions, and the Bluetooth state if reading it cannot raise a system prompt. */
-export function refreshDevice() {
+function readDeviceState() {
   return async (dispatch, getState, {permissions, radio}) => {
     dispatch(permissionsChecked(await permissions.checkAll()));
     if (selectIsPermissionGranted(getState(), 'bluetooth')) {
@@ -16,6 +16,14 @@ export function refreshDevice() {
       );
     }
   };
+}
+
+/**
+ * Reads the permissions, and the Bluetooth state if reading it cannot raise a system prompt.
+ * Never rejects: a value that cannot be read stays as it was until the next refresh.
+ */
+export function refreshDevice() {
+  return dispatch => dispatch(readDeviceState()).catch(ignoreServiceError);
 }
 
 /** Resolves 'granted' or 'denied'. */

@@ -3,11 +3,12 @@ import {excludeBlocked} from '../../domain/block';
 import {isExpired} from '../../domain/expiry';
 import {buildSearchText} from '../../domain/search';
 import {selectBlocks} from '../blocks/blocksSlice';
+import {STABLE_RESULT} from '../memoizeOptions';
 import {INITIAL_LIST, listReducers, upsertListItems} from '../pagedList';
 import {proAccessEnded} from '../pro/proSlice';
 import {peersChanged} from '../radar/radarSlice';
 import {recordTimesShifted, recordsPurged} from '../time/timeActions';
-import {selectNowMs} from '../time/timeSlice';
+import {selectRecordTimeMs} from '../time/timeSlice';
 
 const initialState = {
   list: INITIAL_LIST,
@@ -40,7 +41,8 @@ export const historySlice = createSlice({
       );
     },
     historyCleared(state) {
-      state.list = {...INITIAL_LIST, isLoaded: state.list.isLoaded};
+      state.list.items = [];
+      state.list.hasMore = false;
     },
     peersDismissed(state, {payload: peerIds}) {
       state.dismissedPeerIds = [
@@ -95,9 +97,10 @@ export const {
 
 /** The loaded encounters that have not expired and are not blocked, newest first. */
 export const selectEncounters = createSelector(
-  [state => selectHistoryList(state).items, selectBlocks, selectNowMs],
+  [state => selectHistoryList(state).items, selectBlocks, selectRecordTimeMs],
   (encounters, blocks, nowMs) =>
     excludeBlocked(encounters, blocks).filter(
       encounter => !isExpired(encounter, nowMs),
     ),
+  STABLE_RESULT,
 );

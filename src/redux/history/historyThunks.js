@@ -21,6 +21,9 @@ const {loadFirstPage, loadNextPage} = createListThunks({
   selectList: selectHistoryList,
   listRecords: listEncounters,
   timeKey: 'firstSeenAt',
+  // If the purge fails, `selectEncounters` still hides what has expired.
+  prepareRecords: dispatch =>
+    dispatch(purgeExpiredRecords()).catch(ignoreStorageError),
 });
 
 export const loadMoreHistory = loadNextPage;
@@ -31,8 +34,6 @@ export const loadMoreHistory = loadNextPage;
  */
 export function loadHistory(query) {
   return async dispatch => {
-    // If the purge fails, `selectEncounters` still hides what has expired.
-    await dispatch(purgeExpiredRecords()).catch(ignoreStorageError);
     if (!dispatch(checkProAccess())) {
       return PRO_REQUIRED;
     }

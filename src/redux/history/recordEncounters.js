@@ -12,7 +12,7 @@ import {MAX_ENCOUNTER_COUNT} from '../../domain/limits';
 import {getPerson, mergePerson} from '../../domain/person';
 import {selectBlocks} from '../blocks/blocksSlice';
 import {checkProAccess} from '../pro/checkProAccess';
-import {readRecordTime} from '../time/timeThunks';
+import {runTimedTransaction} from '../time/timeThunks';
 import {
   encounterWriteFailed,
   encountersStored,
@@ -31,7 +31,12 @@ function createEncounter(peer, id) {
 }
 
 /** Resolves the encounters that were `created` and those whose card was `updated`. */
-async function writeSightings(transaction, peers, {nowMs, generateId}) {
+async function writeSightings(transaction, sightedPeers, nowMs, generateId) {
+  // A sighting from before the clock was set back lies in the future.
+  const peers = sightedPeers.map(peer => ({
+    ...peer,
+    lastSeenAt: Math.min(peer.lastSeenAt, nowMs),
+  }));
   await deleteExpiredEncounters(transaction, nowMs);
   const times = Object.fromEntries(
     peers.map(peer => [peer.peerId, peer.lastSeenAt]),
@@ -42,7 +47,9 @@ async function writeSightings(transaction, peers, {nowMs, generateId}) {
     .filter(peer => !knownPeerIds.has(peer.peerId))
     .map(peer => createEncounter(peer, generateId()));
   const changedPeers = new Map(
-    peers.filter(peer => peer.hasNewCard).map(p => [p.peerId, p]),
+    peers
+      .filter(peer => peer.hasNewCard && knownPeerIds.has(peer.peerId))
+      .map(peer => [peer.peerId, peer]),
   );
   const updated = (
     await findEncountersByPeerIds(transaction, [...changedPeers.keys()])
@@ -66,24 +73,23 @@ async function writeSightings(transaction, peers, {nowMs, generateId}) {
  * Resolves the IDs of the new encounters.
  */
 export function recordEncounters(peers) {
-  return async (dispatch, getState, {database, generateId}) => {
+  return async (dispatch, getState, {generateId}) => {
     const dismissedPeerIds = new Set(selectDismissedPeerIds(getState()));
     const recordablePeers = excludeBlocked(
       peers,
       selectBlocks(getState()),
     ).filter(peer => !dismissedPeerIds.has(peer.peerId));
+    if (recordablePeers.length === 0) {
+      return [];
+    }
     try {
-      const nowMs = await dispatch(readRecordTime());
-      if (recordablePeers.length === 0 || !dispatch(checkProAccess())) {
-        return [];
-      }
-      // A sighting from before the clock was set back lies in the future.
-      const sightings = recordablePeers.map(peer => ({
-        ...peer,
-        lastSeenAt: Math.min(peer.lastSeenAt, nowMs),
-      }));
-      const {created, updated} = await database.transaction(transaction =>
-        writeSightings(transaction, sightings, {nowMs, generateId}),
+      const {created, updated} = await dispatch(
+        // Pro is checked inside the transaction, because a downgrade may be queued before it.
+        runTimedTransaction((transaction, nowMs) =>
+          dispatch(checkProAccess())
+            ? writeSightings(transaction, recordablePeers, nowMs, generateId)
+            : {created: [], updated: []},
+        ),
       );
       dispatch(encountersStored([...created, ...updated]));
       return created.map(encounter => encounter.id);

@@ -5,18 +5,18 @@ import {getPerson} from '../../domain/person';
 import {selectLatestBuzz} from '../buzzes/buzzesSlice';
 import {checkProAccess} from '../pro/checkProAccess';
 import {selectPeer} from '../radar/radarSlice';
+import {readClock} from '../time/timeThunks';
 import {personOpened, selectOpenPerson} from './peopleSlice';
 
 /** Resolves the encounter with `peerId` that the account may read now, or null. */
 export function findEncounter(peerId) {
-  return async (dispatch, getState, {clock, database}) => {
+  return async (dispatch, getState, {database}) => {
     if (!dispatch(checkProAccess())) {
       return null;
     }
     const [encounter] = await findEncountersByPeerIds(database, [peerId]);
-    return encounter && !isExpired(encounter, clock.getTimeMs())
-      ? encounter
-      : null;
+    const {recordTimeMs} = dispatch(readClock());
+    return encounter && !isExpired(encounter, recordTimeMs) ? encounter : null;
   };
 }
 

@@ -1,10 +1,11 @@
 import {hasProAccess} from '../../domain/entitlement';
-import {selectAccount} from '../account/accountSlice';
+import {selectEntitlement, selectHasProAccess} from './proSlice';
 
 export const PRO_REQUIRED = {error: 'pro_required'};
 
-/** Returns whether the account has Pro at this instant. Every Pro thunk starts with it. */
+/** Returns whether Pro was granted and still holds at this instant. Every Pro thunk starts with it. */
 export function checkProAccess() {
   return (dispatch, getState, {clock}) =>
-    hasProAccess(selectAccount(getState()), clock.getTimeMs());
+    selectHasProAccess(getState()) &&
+    hasProAccess(selectEntitlement(getState()), clock.getTimeMs());
 }

@@ -1,10 +1,23 @@
-import {createSlice} from '@reduxjs/toolkit';
+import {createSlice, original} from '@reduxjs/toolkit';
+import {selectAccount} from '../account/accountSlice';
 
-/** The last result of `hasProAccess`, for screens. Thunks evaluate the rule themselves. */
 export const proSlice = createSlice({
   name: 'pro',
-  initialState: {hasAccess: false},
+  initialState: {
+    // The result of the last `synchronizeProAccess`.
+    hasAccess: false,
+    // The `{isPro, proExpiresAt}` that billing reported, until it is stored in the account.
+    pendingEntitlement: null,
+  },
   reducers: {
+    entitlementReported(state, {payload: entitlement}) {
+      state.pendingEntitlement = entitlement;
+    },
+    entitlementStored(state, {payload: entitlement}) {
+      if (original(state).pendingEntitlement === entitlement) {
+        state.pendingEntitlement = null;
+      }
+    },
     proAccessGranted(state) {
       state.hasAccess = true;
     },
@@ -14,8 +27,20 @@ export const proSlice = createSlice({
   },
   selectors: {
     selectHasProAccess: state => state.hasAccess,
+    selectPendingEntitlement: state => state.pendingEntitlement,
   },
 });
 
-export const {proAccessEnded, proAccessGranted} = proSlice.actions;
-export const {selectHasProAccess} = proSlice.selectors;
+export const {
+  entitlementReported,
+  entitlementStored,
+  proAccessEnded,
+  proAccessGranted,
+} = proSlice.actions;
+export const {selectHasProAccess, selectPendingEntitlement} =
+  proSlice.selectors;
+
+/** Returns the argument for `hasProAccess`: the newest `{isPro, proExpiresAt}`, or null. */
+export function selectEntitlement(state) {
+  return selectPendingEntitlement(state) ?? selectAccount(state);
+}

@@ -1,12 +1,8 @@
-import {updateAccount} from '../../database/accountRepository';
-import {deleteAllEncounters} from '../../database/encounterRepository';
-import {accountUpdated, selectAccount} from '../account/accountSlice';
-import {saveAccountChanges} from '../account/accountThunks';
+import {selectLoadedAccountId} from '../app/selectLoadedAccountId';
 import {openUrl} from '../device/deviceThunks';
-import {selectIsProfileLocked, selectProfiles} from '../profiles/profilesSlice';
-import {radarDisabled} from '../radar/radarSlice';
 import {checkProAccess} from './checkProAccess';
-import {proAccessEnded, proAccessGranted, selectHasProAccess} from './proSlice';
+import {entitlementReported} from './proSlice';
+import {synchronizeProAccess} from './synchronizeProAccess';
 
 const BILLING_ERROR_CODES = [
   'offline',
@@ -20,82 +16,13 @@ const SUBSCRIPTION_URLS = {
   ios: 'https://apps.apple.com/account/subscriptions',
 };
 
-/**
- * The store changes first, so Pro features stop even if the write fails. `hadProAccess` stays set
- * until the write succeeds, which makes the next synchronization retry it.
- */
-function downgradeAccount() {
-  return async (dispatch, getState, {database}) => {
-    const account = selectAccount(getState());
-    const firstProfileId = selectProfiles(getState())[0]?.id ?? null;
-    const changesProfile = account.activeProfileId !== firstProfileId;
-    if (selectHasProAccess(getState())) {
-      if (changesProfile) {
-        dispatch(radarDisabled());
-      }
-      dispatch(proAccessEnded());
-    }
-
-    const changes = {
-      isPro: account.isPro,
-      hadProAccess: false,
-      activeProfileId: firstProfileId,
-      isBackgroundRadarEnabled: false,
-      isBackgroundRadarActive: false,
-      notice: changesProfile ? 'pro_expired_profile_changed' : 'pro_expired',
-    };
-    await database.transaction(async transaction => {
-      await updateAccount(transaction, account.id, changes);
-      await deleteAllEncounters(transaction);
-    });
-    dispatch(accountUpdated(changes));
-  };
-}
-
-function upgradeAccount() {
-  return async (dispatch, getState) => {
-    if (!selectAccount(getState()).hadProAccess) {
-      await dispatch(saveAccountChanges({hadProAccess: true, notice: null}));
-    }
-    if (selectHasProAccess(getState()) || !dispatch(checkProAccess())) {
-      return;
-    }
-    // After a downgrade that could not be written, the stored active profile is still the old one.
-    if (
-      selectIsProfileLocked(
-        getState(),
-        selectAccount(getState()).activeProfileId,
-      )
-    ) {
-      dispatch(radarDisabled());
-    }
-    dispatch(proAccessGranted());
-  };
-}
-
-/** Applies the entitlement at the current time. Serves start, billing events, foreground and timers. */
-export function synchronizeProAccess() {
-  return async (dispatch, getState) => {
-    if (dispatch(checkProAccess())) {
-      await dispatch(upgradeAccount());
-    } else if (selectAccount(getState())?.hadProAccess) {
-      await dispatch(downgradeAccount());
-    }
-  };
-}
-
+/** Rejects if the entitlement cannot be stored. The store keeps it, and each tick retries. */
 export function applyEntitlement({isPro, proExpiresAt = null}) {
-  return async dispatch => {
-    try {
-      await dispatch(saveAccountChanges({isPro, proExpiresAt}));
-    } catch (error) {
-      if (isPro) {
-        throw error;
-      }
-      // An expiry takes effect even if it cannot be stored; the downgrade retries the write.
-      dispatch(accountUpdated({isPro, proExpiresAt}));
+  return async (dispatch, getState) => {
+    if (selectLoadedAccountId(getState())) {
+      dispatch(entitlementReported({isPro, proExpiresAt}));
+      await dispatch(synchronizeProAccess());
     }
-    await dispatch(synchronizeProAccess());
   };
 }
 

@@ -10,12 +10,36 @@ import {
   normalizeProfileName,
 } from '../../domain/profile';
 import {generateSecretKey} from '../../protocol/identity';
-import {accountUpdated, selectIsAgeVerified} from '../account/accountSlice';
+import {
+  accountUpdated,
+  selectAccount,
+  selectIsAgeVerified,
+} from '../account/accountSlice';
 import {PRO_REQUIRED, checkProAccess} from '../pro/checkProAccess';
 import {radarDisabled} from '../radar/radarSlice';
-import {profilesLoaded, selectActiveProfile} from './profilesSlice';
+import {
+  profilesLoaded,
+  selectActiveProfile,
+  selectIsProfileLocked,
+} from './profilesSlice';
 
 const NOT_FOUND = {error: 'not_found'};
+
+/**
+ * Returns whether storing `profiles` and `activeProfileId` would leave a card on the air that the
+ * user did not choose: the active one was deleted, or Pro ended during a switch.
+ */
+function selectLosesChosenProfile(state, profiles, activeProfileId) {
+  const activeProfile = selectActiveProfile(state);
+  if (!activeProfile) {
+    return false;
+  }
+  const isSwitch = activeProfileId !== selectAccount(state).activeProfileId;
+  return (
+    !profiles.some(({id}) => id === activeProfile.id) ||
+    (isSwitch && selectIsProfileLocked(state, activeProfileId))
+  );
+}
 
 /**
  * Runs `change({transaction, account, profiles})` on the stored rows, which a concurrent change
@@ -37,16 +61,11 @@ function changeProfiles(change) {
     if (result.error) {
       return result;
     }
-    // A card is never broadcast in place of a deleted one without the user's choice.
-    const activeProfile = selectActiveProfile(getState());
-    if (
-      activeProfile &&
-      !rows.profiles.some(({id}) => id === activeProfile.id)
-    ) {
+    const {activeProfileId, notice} = rows.account;
+    if (selectLosesChosenProfile(getState(), rows.profiles, activeProfileId)) {
       dispatch(radarDisabled());
     }
     dispatch(profilesLoaded(rows.profiles));
-    const {activeProfileId, notice} = rows.account;
     dispatch(accountUpdated({activeProfileId, notice}));
     return result;
   };

@@ -6,13 +6,12 @@ export function applyPeerChanges(changes) {
   return async (dispatch, getState) => {
     const previousPeers = selectPeersById(getState());
     dispatch(peersChanged(changes));
-    for (const peer of changes.updatedPeers) {
-      if (
-        peer.card.thumb &&
-        peer.card.thumb !== previousPeers[peer.peerId]?.card.thumb
-      ) {
-        await dispatch(addMissingPhoto(peer.peerId));
-      }
-    }
+    const peersWithNewPhoto = changes.updatedPeers.filter(
+      ({peerId, card}) =>
+        card.thumb && card.thumb !== previousPeers[peerId]?.card.thumb,
+    );
+    await Promise.all(
+      peersWithNewPhoto.map(({peerId}) => dispatch(addMissingPhoto(peerId))),
+    );
   };
 }

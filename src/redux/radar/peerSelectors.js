@@ -1,5 +1,4 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
+import {createSelector} from '@reduxjs/toolkit';
 import {excludeBlocked} from '../../domain/block';
 import {getSharedInterests} from '../../domain/interests';
 import {SECOND_MS} from '../../domain/limits';
@@ -7,6 +6,7 @@ import {getNamesakeSuffixes, isPhotoPending} from '../../domain/person';
 import {buildSearchText, parseSearchTerms} from '../../domain/search';
 import {selectBlocks} from '../blocks/blocksSlice';
 import {selectIsPeerSaved, selectSavedPeerIds} from '../contacts/contactsSlice';
+import {STABLE_RESULT} from '../memoizeOptions';
 import {selectOpenPeople} from '../people/peopleSlice';
 import {selectActiveProfile} from '../profiles/profilesSlice';
 import {selectNowMs} from '../time/timeSlice';
@@ -23,12 +23,6 @@ const NO_INTERESTS = [];
 // Sightings and the clock each reach the store every 5 s, so a smaller age is not reliable.
 const MIN_REPORTED_AGE_SECONDS = 15;
 const AGE_STEP_SECONDS = 5;
-
-/** Keeps the previous result while its entries are the same, so subscribers do not render. */
-const STABLE_RESULT = {
-  memoize: lruMemoize,
-  memoizeOptions: {resultEqualityCheck: shallowEqual},
-};
 
 const searchTextsByCard = new WeakMap();
 

@@ -4,8 +4,15 @@ import {
   selectIsAgeVerified,
 } from '../account/accountSlice';
 import {saveAccountChanges} from '../account/accountThunks';
+import {selectIsForeground} from '../device/deviceSlice';
+import {ignoreServiceError} from '../ignoreServiceError';
 import {PRO_REQUIRED, checkProAccess} from '../pro/checkProAccess';
-import {radarEnabled, radarPaused} from './radarSlice';
+import {
+  radarEnabled,
+  radarPaused,
+  selectIsBackgroundServiceRunning,
+  selectRadar,
+} from './radarSlice';
 
 /**
  * Turns the radar on. Returns `{}`, or `{error}` with 'age_unverified' or 'confirmation_required'
@@ -51,15 +58,32 @@ export function setAutoOffHours(autoOffHours) {
 /** Reports "Radar paused" if the background service ended without the app stopping it. */
 export function detectPausedRadar() {
   return async (dispatch, getState, {radio}) => {
-    const isMarkedActive = () =>
-      selectAccount(getState())?.isBackgroundRadarActive;
-    if (
-      isMarkedActive() &&
-      !(await radio.backgroundService.isRunning()) &&
-      isMarkedActive()
-    ) {
+    if (!selectIsBackgroundServiceRunning(getState())) {
+      return;
+    }
+    const isRunning = await radio.backgroundService
+      .isRunning()
+      .catch(ignoreServiceError);
+    if (isRunning === false && selectIsBackgroundServiceRunning(getState())) {
       dispatch(radarPaused());
-      await dispatch(saveAccountChanges({isBackgroundRadarActive: false}));
+    }
+  };
+}
+
+/**
+ * Stores whether the next start must report "Radar paused" if the process ends now: the service is
+ * running, or the user has not yet seen that it stopped.
+ */
+export function storeBackgroundRadarState() {
+  return async (dispatch, getState) => {
+    const state = getState();
+    const isBackgroundRadarActive =
+      selectIsBackgroundServiceRunning(state) ||
+      (selectRadar(state).isPaused && !selectIsForeground(state));
+    if (
+      isBackgroundRadarActive !== selectAccount(state)?.isBackgroundRadarActive
+    ) {
+      await dispatch(saveAccountChanges({isBackgroundRadarActive}));
     }
   };
 }

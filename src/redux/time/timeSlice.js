@@ -1,18 +1,23 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {recordTimesShifted} from './timeActions';
 
 export const timeSlice = createSlice({
   name: 'time',
   initialState: {
     // Wall time at the last tick. Screens read the time from here.
     nowMs: 0,
-    // Wall time minus monotonic time. It changes when the clock is set or the phone sleeps.
+    // The same instant for encounters and buzzes. After the clock is set back, it is later than
+    // `nowMs` until their stored times have been shifted.
+    recordTimeMs: 0,
+    // Record time minus monotonic time. It changes when the clock is set or the phone sleeps.
     wallOffsetMs: 0,
   },
   reducers: {
-    clockTicked(state, {payload: nowMs}) {
+    clockTicked(state, {payload: {nowMs, recordTimeMs}}) {
       state.nowMs = nowMs;
+      state.recordTimeMs = recordTimeMs;
     },
-    wallOffsetChanged(state, {payload: deltaMs}) {
+    clockJumpedForward(state, {payload: deltaMs}) {
       state.wallOffsetMs += deltaMs;
     },
     /** Continues from the last run, so a clock set back in between counts as a jump. */
@@ -20,12 +25,21 @@ export const timeSlice = createSlice({
       state.wallOffsetMs = checkpointAt - monotonicMs;
     },
   },
+  extraReducers: builder => {
+    builder.addCase(recordTimesShifted, (state, {payload: deltaMs}) => {
+      state.wallOffsetMs += deltaMs;
+      state.recordTimeMs += deltaMs;
+      state.nowMs = state.recordTimeMs;
+    });
+  },
   selectors: {
     selectNowMs: state => state.nowMs,
+    selectRecordTimeMs: state => state.recordTimeMs,
     selectWallOffsetMs: state => state.wallOffsetMs,
   },
 });
 
-export const {clockCheckpointRestored, clockTicked, wallOffsetChanged} =
+export const {clockCheckpointRestored, clockJumpedForward, clockTicked} =
   timeSlice.actions;
-export const {selectNowMs, selectWallOffsetMs} = timeSlice.selectors;
+export const {selectNowMs, selectRecordTimeMs, selectWallOffsetMs} =
+  timeSlice.selectors;

@@ -9,82 +9,92 @@ import {
 } from '../../database/encounterRepository';
 import {MINUTE_MS, SECOND_MS} from '../../domain/limits';
 import {accountUpdated, selectAccount} from '../account/accountSlice';
-import {saveAccountChanges} from '../account/accountThunks';
 import {recordTimesShifted, recordsPurged} from './timeActions';
-import {clockTicked, selectWallOffsetMs, wallOffsetChanged} from './timeSlice';
+import {clockJumpedForward, clockTicked, selectWallOffsetMs} from './timeSlice';
 
 const MIN_CLOCK_JUMP_MS = 2 * SECOND_MS;
 const CHECKPOINT_INTERVAL_MS = MINUTE_MS;
 
-function handleClockJump(jumpMs, nowMs) {
-  return async (dispatch, getState, {database}) => {
-    const account = selectAccount(getState());
-    const changes = {clockCheckpointAt: nowMs};
-    // Dispatched before the write, so that a concurrent caller does not apply the same jump.
-    dispatch(wallOffsetChanged(jumpMs));
-    if (!account) {
-      return;
-    }
-    try {
-      await database.transaction(async transaction => {
-        await updateAccount(transaction, account.id, changes);
-        if (jumpMs < 0) {
-          await shiftEncounterTimes(transaction, jumpMs);
-          await shiftBuzzTimes(transaction, jumpMs);
-        }
-      });
-    } catch (error) {
-      dispatch(wallOffsetChanged(-jumpMs));
-      throw error;
-    }
-    dispatch(accountUpdated(changes));
-    if (jumpMs < 0) {
-      dispatch(recordTimesShifted(jumpMs));
-    }
-  };
-}
-
 /**
- * Resolves the wall time for stamping or comparing encounters and buzzes. If the clock was set back,
- * first moves their times back equally, so no lifetime or limit is extended. A forward jump cannot
- * be told from sleep, and counts as elapsed time.
+ * Returns `{nowMs, recordTimeMs}`, as described in `timeSlice`. A forward jump cannot be told from
+ * sleep, and counts as elapsed time.
  */
-export function readRecordTime() {
-  return async (dispatch, getState, {clock}) => {
+export function readClock() {
+  return (dispatch, getState, {clock}) => {
     const nowMs = clock.getTimeMs();
     const jumpMs = Math.round(
       nowMs - clock.getMonotonicTimeMs() - selectWallOffsetMs(getState()),
     );
-    if (Math.abs(jumpMs) >= MIN_CLOCK_JUMP_MS) {
-      await dispatch(handleClockJump(jumpMs, nowMs));
+    if (jumpMs >= MIN_CLOCK_JUMP_MS) {
+      dispatch(clockJumpedForward(jumpMs));
     }
-    return nowMs;
+    const isSetBack = jumpMs <= -MIN_CLOCK_JUMP_MS;
+    return {nowMs, recordTimeMs: isSetBack ? nowMs - jumpMs : nowMs};
   };
 }
 
-/** Publishes the time to screens, and stores it once a minute for the next start. */
-export function tickClock() {
-  return async (dispatch, getState, {clock}) => {
-    dispatch(clockTicked(clock.getTimeMs()));
-    const nowMs = await dispatch(readRecordTime());
-    const account = selectAccount(getState());
-    if (
-      account &&
-      nowMs - account.clockCheckpointAt >= CHECKPOINT_INTERVAL_MS
-    ) {
-      await dispatch(saveAccountChanges({clockCheckpointAt: nowMs}));
+function isCheckpointDue(account, {nowMs, recordTimeMs}) {
+  return (
+    account !== null &&
+    (nowMs !== recordTimeMs ||
+      nowMs - account.clockCheckpointAt >= CHECKPOINT_INTERVAL_MS)
+  );
+}
+
+/**
+ * Resolves `task(transaction, nowMs)`, for a transaction that stamps or compares encounters and
+ * buzzes. If the clock was set back, first moves their times back equally, so no lifetime or limit
+ * is extended. Also stores the checkpoint that reveals such a jump to the next start.
+ */
+export function runTimedTransaction(task) {
+  return async (dispatch, getState, {database}) => {
+    let changes = null;
+    let shiftMs = 0;
+    const result = await database.transaction(async transaction => {
+      const account = selectAccount(getState());
+      const time = dispatch(readClock());
+      if (isCheckpointDue(account, time)) {
+        changes = {clockCheckpointAt: time.nowMs};
+        await updateAccount(transaction, account.id, changes);
+      }
+      shiftMs = time.nowMs - time.recordTimeMs;
+      if (shiftMs !== 0) {
+        await shiftEncounterTimes(transaction, shiftMs);
+        await shiftBuzzTimes(transaction, shiftMs);
+      }
+      return task(transaction, time.nowMs);
+    });
+    if (changes) {
+      dispatch(accountUpdated(changes));
     }
+    if (shiftMs !== 0) {
+      dispatch(recordTimesShifted(shiftMs));
+    }
+    return result;
   };
 }
 
 export function purgeExpiredRecords() {
-  return async (dispatch, getState, {clock, database}) => {
-    dispatch(clockTicked(clock.getTimeMs()));
-    const nowMs = await dispatch(readRecordTime());
-    await database.transaction(async transaction => {
-      await deleteExpiredEncounters(transaction, nowMs);
-      await deleteExpiredBuzzes(transaction, nowMs);
-    });
-    dispatch(recordsPurged(nowMs));
+  return async dispatch => {
+    dispatch(clockTicked(dispatch(readClock())));
+    const purgedAt = await dispatch(
+      runTimedTransaction(async (transaction, nowMs) => {
+        await deleteExpiredEncounters(transaction, nowMs);
+        await deleteExpiredBuzzes(transaction, nowMs);
+        return nowMs;
+      }),
+    );
+    dispatch(recordsPurged(purgedAt));
+  };
+}
+
+/** Publishes the time to screens, and stores the checkpoint when it is due. */
+export function tickClock() {
+  return async (dispatch, getState) => {
+    const time = dispatch(readClock());
+    dispatch(clockTicked(time));
+    if (isCheckpointDue(selectAccount(getState()), time)) {
+      await dispatch(runTimedTransaction(() => {}));
+    }
   };
 }
