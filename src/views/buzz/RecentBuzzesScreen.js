@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.small,
   },
-  title: {flexShrink: 1, minWidth: 0},
+  title: {flexShrink: 1},
   empty: {flexGrow: 1, justifyContent: 'center'},
   footer: {marginTop: spacing.small},
 });

@@ -17,8 +17,8 @@ import {
 
 const ORDERS = ['nearest', 'in_common'];
 
-/** Fits a three-digit count beside the controls, so a growing count never wraps and moves the rows. */
-const MIN_SINGLE_LINE_WIDTH = 375;
+/** The layout depends on the window alone, so a growing count never wraps and moves the rows. */
+const MIN_SINGLE_LINE_WIDTH = 360;
 
 /** The count, order and search of the list. `onRefreshOrder`, unless null, adds a button for it. */
 export function PeerListToolbar({
@@ -42,6 +42,7 @@ export function PeerListToolbar({
           role="heading"
           variant="heading"
           numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.count}
         >
           {t('radar.nearbyCount', {count})}

@@ -33,7 +33,11 @@ export const PeerRow = memo(function PeerRow({peerId, onPressingChange}) {
   }
   const {card, band, secondsSinceSeen, suffix, isSaved} = row;
   const avatar = (
-    <Avatar username={card.username} thumb={card.thumb} size={56} />
+    <Avatar
+      username={card.username}
+      thumb={card.thumb}
+      size={isLargeText ? 44 : 52}
+    />
   );
   const name = (
     <PeerName username={card.username} suffix={suffix} isSaved={isSaved} />

@@ -127,6 +127,6 @@ export function PeerLinks({fields}) {
 
 const styles = StyleSheet.create({
   part: {flexDirection: 'row', alignItems: 'center', gap: 5},
-  shrink: {flexShrink: 1, minWidth: 0},
+  shrink: {flexShrink: 1},
   wrap: {flexWrap: 'wrap', rowGap: 0},
 });
