@@ -33,7 +33,7 @@ describe('the Paywall', () => {
 
     await app.press('Buy');
 
-    expect(app.getByText('The store said no')).toBeOnTheScreen();
+    expect(app.getByText('The store declined')).toBeOnTheScreen();
   });
 
   test('loads the products when the connection returns', async () => {

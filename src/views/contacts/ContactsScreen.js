@@ -6,6 +6,7 @@ import {GroupedRow} from '../../components/GroupedRow';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
+import {useTheme} from '../../components/ThemeProvider';
 import {useBackButton} from '../../components/useBackButton';
 import {getNamesakeSuffixes} from '../../domain/person';
 import {
@@ -24,6 +25,7 @@ import {SelectionHeader} from './SelectionHeader';
 
 export function ContactsScreen({navigation}) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const dispatch = useDispatch();
   const list = useSelector(selectContactList);
   const contactCount = useSelector(selectContactCount);
@@ -63,7 +65,9 @@ export function ContactsScreen({navigation}) {
   }
 
   const subtitle =
-    contactCount > 0 ? t('contacts.count', {count: contactCount}) : null;
+    contactCount > 0 && !isLargeText
+      ? t('contacts.count', {count: contactCount})
+      : null;
   const header = isSelecting ? (
     <SelectionHeader
       selectedIds={selectedIds}

@@ -9,6 +9,7 @@ import {BlockingMessage, GradientScreen} from '../../components/GradientScreen';
 import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {Spinner} from '../../components/Spinner';
+import {useTheme} from '../../components/ThemeProvider';
 import {selectIsOnline} from '../../redux/device/deviceSlice';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
 import {
@@ -66,6 +67,7 @@ function useProducts() {
 
 function ProOffer({onClose}) {
   const {t} = useTranslation();
+  const {isLargeText} = useTheme();
   const scrollViewRef = useRef(null);
   const {products, error: loadError, reload} = useProducts();
   const {
@@ -78,7 +80,8 @@ function ProOffer({onClose}) {
   const hasStore = loadError !== 'not_configured';
   const error = requestError ?? loadError;
 
-  const footer = hasStore && (
+  // With large text the buttons follow the prices; pinned, they would offer Buy with no price in view.
+  const buttons = hasStore && (
     <>
       {loadError ? (
         <Button label={t('common.retry')} onPress={reload} />
@@ -110,7 +113,7 @@ function ProOffer({onClose}) {
     <Screen
       header={<Header onClose={onClose} />}
       hero={<ProBenefits />}
-      footer={footer}
+      footer={!isLargeText && buttons}
       scrollViewRef={scrollViewRef}
     >
       {!products && !loadError && <Spinner style={styles.spinner} />}
@@ -127,6 +130,7 @@ function ProOffer({onClose}) {
           {t('paywall.terms')}
         </AppText>
       )}
+      {isLargeText && buttons}
     </Screen>
   );
 }

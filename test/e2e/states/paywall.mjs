@@ -37,7 +37,7 @@ export const states = {
   'paywall-refused': createState({
     control: ['billing.setRefusing', true],
     button: 'Buy',
-    text: 'The store said no',
+    text: 'The store declined',
   }),
   'paywall-offline': createState({
     control: ['connectivity.setOnline', false],
