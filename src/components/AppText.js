@@ -19,6 +19,7 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
+        styles.text,
         typography[variant],
         {color: colors[color]},
         isCentered && styles.centered,
@@ -29,4 +30,7 @@ export function AppText({
   );
 }
 
-const styles = StyleSheet.create({centered: {textAlign: 'center'}});
+const styles = StyleSheet.create({
+  text: {minWidth: 0},
+  centered: {textAlign: 'center'},
+});

@@ -1,8 +1,9 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import Animated, {
-  SlideInDown,
+  Easing,
   SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
@@ -15,7 +16,10 @@ import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
 import {useTheme} from './ThemeProvider';
 
-const SLIDE_IN = SlideInDown.duration(TRANSITION_DURATION_MS);
+const SETTLE_TIMING = {
+  duration: TRANSITION_DURATION_MS,
+  easing: Easing.out(Easing.cubic),
+};
 const SLIDE_OUT = SlideOutDown.duration(TRANSITION_DURATION_MS);
 const DRAG_START_DISTANCE = 8;
 const DRAG_CLOSE_DISTANCE = 80;
@@ -37,16 +41,19 @@ function SheetPanel({title, isFullHeight, onClose, footer, children}) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const dragOffset = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({
-    transform: [{translateY: dragOffset.get()}],
+  const {height: windowHeight} = useWindowDimensions();
+  // An `entering` animation would end at the position measured before the keyboard opened.
+  const offsetY = useSharedValue(windowHeight);
+  useEffect(() => offsetY.set(withTiming(0, SETTLE_TIMING)), [offsetY]);
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: offsetY.get()}],
   }));
   const dragGesture = usePanGesture({
     runOnJS: true,
     activeOffsetY: DRAG_START_DISTANCE,
-    onUpdate: event => dragOffset.set(Math.max(event.translationY, 0)),
+    onUpdate: event => offsetY.set(Math.max(event.translationY, 0)),
     onDeactivate: event => {
-      dragOffset.set(withTiming(0, {duration: TRANSITION_DURATION_MS}));
+      offsetY.set(withTiming(0, SETTLE_TIMING));
       if (event.translationY > DRAG_CLOSE_DISTANCE) {
         onClose();
       }
@@ -61,11 +68,10 @@ function SheetPanel({title, isFullHeight, onClose, footer, children}) {
 
   return (
     <Animated.View
-      entering={SLIDE_IN}
       exiting={SLIDE_OUT}
       style={[styles.frame, isFullHeight && styles.fullHeight]}
     >
-      <Animated.View style={[styles.sheet, surfaceStyle, dragStyle]}>
+      <Animated.View style={[styles.sheet, surfaceStyle, offsetStyle]}>
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>
             <View style={[styles.handle, {backgroundColor: colors.outline}]} />
