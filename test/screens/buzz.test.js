@@ -148,6 +148,18 @@ describe('sending a buzz', () => {
     expect(app.getByLabelText('Message')).toHaveDisplayValue('Nice hat');
   });
 
+  test('keeps the draft after leaving the screen', async () => {
+    const {app} = await renderBuzzSheet();
+    await app.enterText('Message', 'Nice hat');
+    await app.press('Close');
+    await app.press('Back');
+    await app.press(/^person_1/);
+
+    await app.press('Buzz');
+
+    expect(app.getByLabelText('Message')).toHaveDisplayValue('Nice hat');
+  });
+
   test('refuses 61 characters beside the input', async () => {
     const {app, phone} = await renderBuzzSheet();
     await app.enterText('Message', 'a'.repeat(61));

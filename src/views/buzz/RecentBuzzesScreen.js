@@ -12,16 +12,18 @@ import {Pill} from '../../components/Pill';
 import {Screen, useBottomInset} from '../../components/Screen';
 import {useTheme} from '../../components/ThemeProvider';
 import {Touchable} from '../../components/Touchable';
+import {getNamesakeSuffixes} from '../../domain/person';
 import {selectRecentBuzzes} from '../../redux/buzzes/buzzesSlice';
 import {markBuzzesRead} from '../../redux/buzzes/receiveBuzz';
 import {ignoreStorageError} from '../../redux/ignoreStorageError';
 import {BuzzStatus} from './BuzzStatus';
 
-const BuzzRow = memo(function BuzzRow({buzz}) {
+const BuzzRow = memo(function BuzzRow({buzz, suffix}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {colors, isLargeText} = useTheme();
   const {username, thumb} = buzz.card;
+  const name = suffix ? t('lists.namesake', {username, suffix}) : username;
 
   return (
     <Touchable
@@ -33,8 +35,8 @@ const BuzzRow = memo(function BuzzRow({buzz}) {
         <View style={styles.titleLine}>
           <AppText variant="bodyStrong" style={styles.title}>
             {buzz.direction === 'in'
-              ? username
-              : t('buzz.recent.recipient', {username})}
+              ? name
+              : t('buzz.recent.recipient', {name})}
           </AppText>
           {!buzz.isRead && (
             <Pill label={t('buzz.recent.new')} variant="tonal" isSmall />
@@ -47,15 +49,12 @@ const BuzzRow = memo(function BuzzRow({buzz}) {
   );
 });
 
-function renderBuzz({item}) {
-  return <BuzzRow buzz={item} />;
-}
-
 export function RecentBuzzesScreen({navigation}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const bottomInset = useBottomInset();
   const buzzes = useSelector(selectRecentBuzzes, shallowEqual);
+  const suffixes = getNamesakeSuffixes(buzzes);
 
   // Buzzes are marked as read on leaving, so the new ones stand out during the visit.
   useFocusEffect(
@@ -74,7 +73,9 @@ export function RecentBuzzesScreen({navigation}) {
     >
       <FlatList
         data={buzzes}
-        renderItem={renderBuzz}
+        renderItem={({item}) => (
+          <BuzzRow buzz={item} suffix={suffixes[item.peerId]} />
+        )}
         ListEmptyComponent={
           <EmptyState
             icon="hand-wave-outline"

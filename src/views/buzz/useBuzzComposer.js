@@ -1,8 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {useSnackbar} from '../../components/SnackbarProvider';
+import {
+  buzzDraftChanged,
+  selectBuzzDraft,
+} from '../../redux/buzzes/buzzesSlice';
 import {sendBuzz} from '../../redux/buzzes/sendBuzz';
 import {triggerHaptic} from '../../redux/device/deviceThunks';
 import {selectPeer} from '../../redux/radar/radarSlice';
@@ -10,19 +14,20 @@ import {useSafeDispatch} from '../shared/useSafeDispatch';
 
 /**
  * The state of the buzz sheet for `person`, which outlives the sheet. `draft` is null until edited,
- * and is cleared only by a delivery. `refusal` is the `{error, waitMinutes}` of the last attempt;
+ * outlives the screen, and is cleared by a delivery. `refusal` is the `{error, waitMinutes}` of the last attempt;
  * `error` is one of `sendBuzz`, or 'failed'.
  */
 export function useBuzzComposer({peerId, card}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const dispatchSafely = useSafeDispatch();
   const showSnackbar = useSnackbar();
   const isReachable = useSelector(
     state => selectPeer(state, peerId)?.isConnectable ?? false,
   );
+  const draft = useSelector(state => selectBuzzDraft(state, peerId));
   const [isOpen, setIsOpen] = useState(false);
-  const [draft, setDraft] = useState(null);
   const [isSending, setIsSending] = useState(false);
   const [refusal, setRefusal] = useState(null);
   // The sheet can be closed while a buzz is on its way.
@@ -35,7 +40,7 @@ export function useBuzzComposer({peerId, card}) {
   }
 
   function changeDraft(text) {
-    setDraft(text);
+    dispatch(buzzDraftChanged({peerId, text}));
     setRefusal(null);
   }
 
@@ -46,7 +51,7 @@ export function useBuzzComposer({peerId, card}) {
     );
     if (status === 'delivered') {
       setSheetOpen(false);
-      setDraft(null);
+      changeDraft(null);
       showSnackbar({message: t('buzz.delivered', {username})});
     } else if (error === 'pro_required') {
       setSheetOpen(false);
