@@ -1,5 +1,30 @@
+import {SECOND_MS} from '../domain/limits';
+
 /** The largest delay that `setTimeout` accepts: a signed 32-bit count of milliseconds. */
 const MAX_SYSTEM_DELAY_MS = 2 ** 31 - 1;
+/** A smaller difference between the two system clocks is rounding or drift. */
+const MIN_SLEEP_MS = SECOND_MS;
+
+/**
+ * Returns a monotonic time source that includes the time that the phone sleeps. `performance.now`
+ * stops during sleep on both platforms, so the time that the wall clock gains on it is added.
+ * A wall clock that is set forward also counts as sleep; one that is set back has no effect.
+ */
+function createMonotonicTimeSource(system) {
+  let totalSleepMs = 0;
+  let lastWallOffsetMs = system.Date.now() - system.performance.now();
+
+  return function getMonotonicTimeMs() {
+    const awakeTimeMs = system.performance.now();
+    const wallOffsetMs = system.Date.now() - awakeTimeMs;
+    const sleepMs = wallOffsetMs - lastWallOffsetMs;
+    lastWallOffsetMs = wallOffsetMs;
+    if (sleepMs >= MIN_SLEEP_MS) {
+      totalSleepMs += sleepMs;
+    }
+    return awakeTimeMs + totalSleepMs;
+  };
+}
 
 /**
  * Creates the `clock` service from `system`, the JavaScript global object.
@@ -7,11 +32,8 @@ const MAX_SYSTEM_DELAY_MS = 2 ** 31 - 1;
  * runs the timers that are due.
  */
 export function createClock({system, subscribeToTick}) {
+  const getMonotonicTimeMs = createMonotonicTimeSource(system);
   const pendingTimers = new Set();
-
-  function getMonotonicTimeMs() {
-    return system.performance.now();
-  }
 
   function cancelTimer(timer) {
     if (pendingTimers.delete(timer)) {

@@ -92,12 +92,32 @@ test('splits a delay above the 32-bit limit', async () => {
   expect(callback).toHaveBeenCalledTimes(1);
 });
 
-test('a jump of the wall time runs no timer', () => {
-  const {clock, time, emitTick, callback} = setUpClock();
-  clock.setTimeout(callback, 1000);
+test('runs a timer that became due while the phone slept', () => {
+  const {clock, time, system, callback} = setUpClock();
+  clock.setTimeout(callback, 60000);
+  const [[fireSystemTimer]] = system.setTimeout.mock.calls;
 
+  // During sleep only the wall time advances. iOS then fires its timers by the wall time.
   time.jumpWallTime(60000);
-  emitTick();
+  fireSystemTimer();
 
-  expect(callback).not.toHaveBeenCalled();
+  expect(callback).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['counts sleep', [60000], 60000],
+  ['counts each sleep', [60000, 5000], 65000],
+  ['ignores rounding of the wall time', [1, -1, 1, -1], 0],
+  ['ignores a wall clock that is set back', [-60000], 0],
+  ['counts sleep after the wall clock is set back', [-60000, 5000], 5000],
+])('the monotonic time %s', (_, wallJumpsMs, expectedElapsedMs) => {
+  const {clock, time} = setUpClock();
+  const startTimeMs = clock.getMonotonicTimeMs();
+
+  const timesMs = wallJumpsMs.map(jumpMs => {
+    time.jumpWallTime(jumpMs);
+    return clock.getMonotonicTimeMs();
+  });
+
+  expect(timesMs.at(-1) - startTimeMs).toBe(expectedElapsedMs);
 });
