@@ -26,15 +26,22 @@ export function createGeolocation({Geolocation, permissions, clock}) {
   const fixListeners = new Set();
   let watchId;
 
-  function addFixListener(listener) {
-    fixListeners.add(listener);
-    if (fixListeners.size === 1) {
-      watchId = Geolocation.watchPosition(
-        fix => fixListeners.forEach(fixListener => fixListener(fix)),
-        ignoreSourceError,
-        {enableHighAccuracy: true, distanceFilter: 0},
-      );
+  function addFixListener(listener, timeoutMs) {
+    // On iOS, `getCurrentPosition` permanently stops a running watch, so the watch starts after it.
+    if (fixListeners.size > 0) {
+      Geolocation.clearWatch(watchId);
     }
+    fixListeners.add(listener);
+    Geolocation.getCurrentPosition(listener, ignoreSourceError, {
+      enableHighAccuracy: false,
+      maximumAge: MAX_FIX_AGE_MS,
+      timeout: timeoutMs,
+    });
+    watchId = Geolocation.watchPosition(
+      fix => fixListeners.forEach(fixListener => fixListener(fix)),
+      ignoreSourceError,
+      {enableHighAccuracy: true, distanceFilter: 0},
+    );
   }
 
   function removeFixListener(listener) {
@@ -69,12 +76,7 @@ export function createGeolocation({Geolocation, permissions, clock}) {
         }
       }
 
-      Geolocation.getCurrentPosition(handleFix, ignoreSourceError, {
-        enableHighAccuracy: false,
-        maximumAge: MAX_FIX_AGE_MS,
-        timeout: timeoutMs,
-      });
-      addFixListener(handleFix);
+      addFixListener(handleFix, timeoutMs);
     });
   }
 

@@ -3,15 +3,23 @@ import {createVirtualClock} from '../simulation/virtualClock';
 
 const TIMEOUT_MS = 10000;
 
-/** The library double follows its implementation.native.ts, including the reuse of watch IDs. */
+/**
+ * The library double follows its implementation.native.ts, including the reuse of watch IDs, and
+ * RNCGeolocation.mm, where a single request stops the watch until every watch is cleared.
+ */
 function setUpGeolocation({status = 'granted'} = {}) {
   const clock = createVirtualClock();
   const watches = new Map();
   const requests = [];
+  let isObserving = false;
   const Geolocation = {
     setRNConfiguration: jest.fn(),
-    getCurrentPosition: (onFix, onError) => requests.push({onFix, onError}),
+    getCurrentPosition(onFix, onError) {
+      isObserving = false;
+      requests.push({onFix, onError});
+    },
     watchPosition(onFix, onError) {
+      isObserving ||= watches.size === 0;
       const watchId = watches.size + 1000;
       watches.set(watchId, {onFix, onError});
       return watchId;
@@ -32,8 +40,11 @@ function setUpGeolocation({status = 'granted'} = {}) {
     watches,
     requests,
     emitNetworkFix: accuracy => requests.at(-1).onFix(buildFix(accuracy)),
-    emitSatelliteFix: (accuracy, ageMs) =>
-      watches.forEach(watch => watch.onFix(buildFix(accuracy, ageMs))),
+    emitSatelliteFix(accuracy, ageMs) {
+      if (isObserving) {
+        watches.forEach(watch => watch.onFix(buildFix(accuracy, ageMs)));
+      }
+    },
     async startRequest() {
       const position = geolocation.getPosition(TIMEOUT_MS);
       await clock.advance(0);
@@ -125,6 +136,17 @@ test('a request that overlaps an earlier one gets its whole timeout', async () =
   emitSatelliteFix(12);
 
   expect((await position).accuracyM).toBe(12);
+});
+
+test('a request keeps receiving fixes after a later one starts', async () => {
+  const {startRequest, emitSatelliteFix, clock} = setUpGeolocation();
+  const {position} = await startRequest();
+  await startRequest();
+
+  emitSatelliteFix(12);
+  await clock.advance(TIMEOUT_MS);
+
+  expect(await position).toMatchObject({accuracyM: 12});
 });
 
 test('stops the library from prompting for permission', () => {
