@@ -6,7 +6,11 @@ import {createTaskQueue} from './promises';
 export const RADAR_TASK_NAME = 'RadarTask';
 
 /** `Radio.backgroundService` on Android, through the `RadarService` module. */
-export function createAndroidBackgroundService({radarService, system}) {
+export function createAndroidBackgroundService({
+  radarService,
+  serviceEvents,
+  system,
+}) {
   // The module tracks one start at a time.
   const enqueue = createTaskQueue();
 
@@ -27,10 +31,19 @@ export function createAndroidBackgroundService({radarService, system}) {
     });
   }
 
+  function subscribeToStop(listener) {
+    const subscription = serviceEvents.addListener(
+      NativeEvent.SERVICE_STOP,
+      () => listener(),
+    );
+    return () => subscription.remove();
+  }
+
   return {
     start: notification => runCommand(() => startService(notification)),
     stop: () => runCommand(() => radarService.stop()),
     isRunning: () => runCommand(() => radarService.isRunning()),
+    subscribeToStop,
   };
 }
 
@@ -48,6 +61,7 @@ export function createIosBackgroundService() {
       isStarted = false;
     },
     isRunning: async () => isStarted,
+    subscribeToStop: () => () => {},
   };
 }
 

@@ -22,6 +22,7 @@ export function createPhoneRadio({clock}) {
     blePeripheral: BlePeripheral,
     peripheralEvents: new NativeEventEmitter(BlePeripheral),
     radarService: RadarService,
+    serviceEvents: DeviceEventEmitter,
     wifiP2p,
     system: {
       platform: Platform.OS,

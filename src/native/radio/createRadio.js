@@ -12,7 +12,8 @@ import {createWifiDirect} from './wifiDirect';
 /**
  * The phone's `Radio` (see `src/domain/radio.js`), over the libraries passed in:
  * - `blePlx` and `wifiP2p`: the exports of react-native-ble-plx and react-native-wifi-p2p;
- * - `blePeripheral`, its emitter `peripheralEvents`, and `radarService`: from `modules/radio`;
+ * - `blePeripheral` and `radarService` from `modules/radio`, and their emitters `peripheralEvents`
+ *   and `serviceEvents`;
  * - `system`: `{platform, apiLevel, hasPermission(androidPermission), isForeground()}`.
  */
 export function createRadio({
@@ -20,6 +21,7 @@ export function createRadio({
   blePeripheral,
   peripheralEvents,
   radarService,
+  serviceEvents,
   wifiP2p,
   system,
   clock,
@@ -68,7 +70,7 @@ export function createRadio({
     wifiDirect,
     backgroundService:
       platform === 'android'
-        ? createAndroidBackgroundService({radarService, system})
+        ? createAndroidBackgroundService({radarService, serviceEvents, system})
         : createIosBackgroundService(),
   };
 }

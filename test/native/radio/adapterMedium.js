@@ -63,6 +63,7 @@ function addRadio(
     blePeripheral: peripheral.blePeripheral,
     peripheralEvents: peripheral.events,
     radarService: isAndroid ? service.radarService : undefined,
+    serviceEvents: service.serviceEvents,
     wifiP2p: isAndroid ? createWifiP2pDouble(room, phone) : undefined,
   };
   const system = {
@@ -118,7 +119,6 @@ function addRadio(
     doubles: {
       ...libraries,
       phone,
-      serviceEvents: service.serviceEvents,
       getPendingConnectCount: central.getPendingConnectCount,
     },
   };

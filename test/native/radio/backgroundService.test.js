@@ -54,6 +54,24 @@ test('stop wins over a start that is still pending', async () => {
   expect(await backgroundService.isRunning()).toBe(false);
 });
 
+test('reports a service that the system stops', async () => {
+  const listener = jest.fn();
+  backgroundService.subscribeToStop(listener);
+  await backgroundService.start(NOTIFICATION);
+
+  await scenario.waitFor(doubles.radarService.stop());
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test('unsubscribing from stops removes the native listener', () => {
+  const unsubscribe = backgroundService.subscribeToStop(jest.fn());
+
+  unsubscribe();
+
+  expect(doubles.serviceEvents.getListenerCount()).toBe(0);
+});
+
 test('the headless task lasts until the service stops', async () => {
   await backgroundService.start(NOTIFICATION);
   const onFinish = jest.fn();
