@@ -68,6 +68,8 @@ export function createExchange({
       rssi: session.target?.rssi ?? null,
     });
     buzzSender.sendOnSession(session);
+    // Cards would delay the acknowledgement. A buzz may also start during the exchange.
+    await buzzSender.waitForAttempts(session);
     await fetchCards(session);
     await buzzSender.waitForAttempts(session);
     session.finish();

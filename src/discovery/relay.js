@@ -79,7 +79,11 @@ export function createRelay({sightings, peers, verifySummary}) {
         sighting => sighting !== remoteSighting && isRequestable(sighting),
       )
       .sort(compareBySignal);
-    if (includesRemote && needsRemoteSummary(session, remoteSighting)) {
+    if (
+      includesRemote &&
+      remoteSighting &&
+      needsRemoteSummary(session, remoteSighting)
+    ) {
       missingSightings.unshift(remoteSighting);
     }
     return missingSightings.slice(

@@ -80,7 +80,15 @@ export function createScheduler({
     }
   }
 
-  /** Skips a recipient that has been silent since a failure: its new ID must be resolved first. */
+  /** A recipient that failed and stays silent has probably rotated, and its new ID must be fetched. */
+  function hasVanished(sighting) {
+    const silenceMs = clock.getMonotonicTimeMs() - sighting.lastSeenAt;
+    return (
+      silenceMs >= BUZZ_CONNECT_TIMEOUT_MS &&
+      !backoff.isHeardSinceFailure(sighting)
+    );
+  }
+
   function listBuzzTargets() {
     return buzzSender
       .listWaitingBuzzes()
@@ -89,7 +97,7 @@ export function createScheduler({
         sighting =>
           sighting &&
           sighting.handle !== null &&
-          backoff.isHeardSinceFailure(sighting) &&
+          !hasVanished(sighting) &&
           !sessions.hasOutgoingSession(sighting.handle),
       );
   }
