@@ -1,4 +1,5 @@
 import {ID_ROTATION_INTERVAL_MS} from '../domain/limits';
+import {warmUpCardDecoder} from '../protocol/cardPayload';
 import {deriveKeyPair} from '../protocol/identity';
 import {ID_NONCE_BYTES} from '../protocol/limits';
 import {decodeSummaryEnvelope, encodeSummary} from '../protocol/summary';
@@ -52,10 +53,11 @@ export function createOwnIdentity({clock, random, tasks, onChange}) {
       currentProfile = profile;
       identity = null;
       clock.clearTimeout(rotationTimer);
-      // The first call in a process also builds the curve's multiplication tables.
-      const keyPair = await tasks.runTask(URGENT_PRIORITY, () =>
-        deriveKeyPair(profile.secretKey),
-      );
+      // The first of these tasks in a process is the warm-up: it also builds the curve's tables.
+      const keyPair = await tasks.runTask(URGENT_PRIORITY, () => {
+        warmUpCardDecoder();
+        return deriveKeyPair(profile.secretKey);
+      });
       await rotateId(profile, keyPair);
     },
   };

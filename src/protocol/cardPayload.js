@@ -65,3 +65,11 @@ export function decodeCard(bytes) {
     f: selectValidFields(wireCard.f),
   });
 }
+
+/** Loads the phone number and URL libraries, which the first received card would otherwise do. */
+export function warmUpCardDecoder() {
+  selectValidFields([
+    {t: 'whatsapp', v: '+12025550143'},
+    {t: 'website', v: 'https://example.com'},
+  ]);
+}
