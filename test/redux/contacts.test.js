@@ -196,6 +196,19 @@ describe('saving', () => {
   });
 });
 
+test('an export of more than one page holds every contact', async () => {
+  const {phone, savePeer} = await startPhone();
+  const contactIds = [];
+  for (let index = 0; index <= PAGE_SIZE; index += 1) {
+    contactIds.push(await savePeer(index));
+  }
+
+  await phone.dispatch(shareContacts(contactIds));
+
+  const [vCards] = phone.services.sharing.controls.getShared();
+  expect(new Set(vCards.match(/^FN:.*/gm)).size).toBe(PAGE_SIZE + 1);
+});
+
 test('Undo restores a deleted contact whole', async () => {
   const {phone, savePeer} = await startPhone({isPro: true});
   const contactId = await savePeer(1, {thumb: buildThumbnail()});

@@ -1,8 +1,4 @@
-import {
-  ID_ROTATION_INTERVAL_MS,
-  MINUTE_MS,
-  SECOND_MS,
-} from '../../src/domain/limits';
+import {ID_ROTATION_INTERVAL_MS, MINUTE_MS} from '../../src/domain/limits';
 import {blockPerson, unblockPerson} from '../../src/redux/blocks/blockThunks';
 import {selectRecentBuzzes} from '../../src/redux/buzzes/buzzesSlice';
 import {sendBuzz} from '../../src/redux/buzzes/sendBuzz';
@@ -13,24 +9,28 @@ import {
 } from '../../src/redux/profiles/profileThunks';
 import {selectActiveProfile} from '../../src/redux/profiles/profilesSlice';
 import {selectNearbyPeerIds} from '../../src/redux/radar/peerSelectors';
+import {SPARSE_BEACON_MODEL} from '../support/createSimulation';
 import {DISCOVERY_MS, addPhonePair, findPeer} from '../support/peers';
 import {buildDraft} from '../support/setUpPhone';
 import {startSimulation} from '../support/startSimulation';
 import {buildThumbnail} from '../support/thumbnails';
 
-async function startPair() {
-  const simulation = startSimulation();
+async function startPair(model) {
+  const simulation = startSimulation({model});
   const pair = await addPhonePair(
     simulation,
     {},
     {isPro: true, photoThumb: buildThumbnail(1)},
   );
-  /** The other phone buzzes, then waits out the per-peer limit. */
+  /** The other phone buzzes, then both sleep through the per-peer limit. */
   async function buzzPhone(text) {
     const result = pair.other.dispatch(
       sendBuzz(findPeer(pair.other, 'sunny_dev').peerId, text),
     );
-    await simulation.advance(2 * MINUTE_MS + SECOND_MS);
+    await simulation.advance(DISCOVERY_MS);
+    [pair.phone, pair.other].forEach(({clock}) =>
+      clock.jumpWallTime(2 * MINUTE_MS),
+    );
     return result;
   }
   const readTexts = () =>
@@ -55,7 +55,7 @@ async function switchSenderProfile(sender) {
 }
 
 test('a block holds across a rotation', async () => {
-  const {simulation, phone, peerId} = await startPair();
+  const {simulation, phone, peerId} = await startPair(SPARSE_BEACON_MODEL);
   await phone.dispatch(blockPerson(peerId));
 
   await simulation.advance(ID_ROTATION_INTERVAL_MS + DISCOVERY_MS);

@@ -3,6 +3,7 @@ import {
   ID_ROTATION_INTERVAL_MS,
   MINUTE_MS,
 } from '../../src/domain/limits';
+import {selectAppStatus} from '../../src/redux/app/appSlice';
 import {blockPerson} from '../../src/redux/blocks/blockThunks';
 import {
   selectEncounters,
@@ -14,6 +15,7 @@ import {
   loadHistory,
 } from '../../src/redux/history/historyThunks';
 import {radarDisabled} from '../../src/redux/radar/radarSlice';
+import {SPARSE_BEACON_MODEL} from '../support/createSimulation';
 import {DISCOVERY_MS, addPhonePair} from '../support/peers';
 import {startSimulation} from '../support/startSimulation';
 import {buildThumbnail} from '../support/thumbnails';
@@ -21,11 +23,15 @@ import {buildThumbnail} from '../support/thumbnails';
 const DAY_MS = 24 * HOUR_MS;
 
 /** Starts a Pro phone that has recorded one encounter, with a peer that is still in range. */
-async function recordEncounter(options = {isPro: true}) {
-  const simulation = startSimulation();
-  const pair = await addPhonePair(simulation, options, {
-    photoThumb: buildThumbnail(),
-  });
+async function recordEncounter({model, isPro = true} = {}) {
+  const simulation = startSimulation({model});
+  const pair = await addPhonePair(
+    simulation,
+    {isPro},
+    {
+      photoThumb: buildThumbnail(),
+    },
+  );
   return {
     simulation,
     ...pair,
@@ -63,7 +69,9 @@ test('an encounter stores the wire card with its photo', async () => {
 });
 
 test('re-sightings across a rotation update one record and leave its expiry', async () => {
-  const {simulation, readRows} = await recordEncounter();
+  const {simulation, readRows} = await recordEncounter({
+    model: SPARSE_BEACON_MODEL,
+  });
   const [first] = readRows();
 
   await simulation.advance(ID_ROTATION_INTERVAL_MS + MINUTE_MS);
@@ -126,6 +134,18 @@ describe('the purge', () => {
     await phone.start();
 
     expect(readRows()).toEqual([]);
+  });
+
+  test('at start does not delay the first screen', async () => {
+    const {simulation, phone} = await recordPastEncounter();
+    phone.services.databaseDriver.controls.setStatementListener(
+      sql => sql.includes('DELETE FROM encounters') && new Promise(() => {}),
+    );
+
+    phone.restart();
+    await simulation.advance(0);
+
+    expect(phone.select(selectAppStatus)).toBe('ready');
   });
 
   test('runs every hour', async () => {

@@ -60,9 +60,10 @@ export async function checkStoreMatchesFile(phone, file) {
   }
   if (state.history.list.isLoaded) {
     // The file can lose an expired row before the store does.
+    const nowMs = Math.max(selectRecordTimeMs(state), phone.clock.getTimeMs());
     const summarizeUnexpired = encounters =>
       encounters
-        .filter(item => !isExpired(item, selectRecordTimeMs(state)))
+        .filter(item => !isExpired(item, nowMs))
         .map(summarizeEncounter);
     const {list} = state.history;
     compare(

@@ -1,7 +1,9 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {SECOND_MS} from '../../src/domain/limits';
 import {createMedium} from '../simulation/medium';
+import {RELIABLE_MODEL} from '../simulation/models';
 import {createSeededRandom} from '../simulation/seededRandom';
 import {createVirtualClock} from '../simulation/virtualClock';
 import {createPhone} from './createPhone';
@@ -9,6 +11,12 @@ import {setUpPhone} from './setUpPhone';
 import {createSqlCipherDriver} from './sqlCipherDriver';
 
 const SEEDS_PER_SIMULATION = 1000;
+
+/** For runs of many minutes. A new ID is still sighted at once. */
+export const SPARSE_BEACON_MODEL = {
+  ...RELIABLE_MODEL,
+  sightingIntervalMs: 14 * SECOND_MS,
+};
 
 /** Returns a room of full runtimes on one virtual clock and medium, each with a SQLCipher file. */
 export function createSimulation({seed = 1, model, isDurable} = {}) {

@@ -21,6 +21,7 @@ import {
   loadingFinished,
   loadingStarted,
 } from './appSlice';
+import {selectLoadedAccountId} from './selectLoadedAccountId';
 
 function loadStoredData() {
   return async (dispatch, getState, {clock, database}) => {
@@ -40,8 +41,7 @@ function loadStoredData() {
     );
     dispatch(accountLoaded(account));
 
-    // A full disk must not lock the user out of their data; the next tick retries these writes.
-    await dispatch(purgeExpiredRecords()).catch(ignoreStorageError);
+    // A full disk must not lock the user out of their data; the next tick retries this write.
     await dispatch(synchronizeProAccess()).catch(ignoreStorageError);
     if (account.isBackgroundRadarActive && selectHasProAccess(getState())) {
       dispatch(radarPaused());
@@ -51,16 +51,21 @@ function loadStoredData() {
 
 /** Opens the stored data. Also serves Retry on the recovery screen. Never erases anything. */
 export function loadApp() {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     dispatch(loadingStarted());
     try {
       await Promise.all([
         dispatch(refreshDevice()),
         dispatch(loadStoredData()),
       ]);
-      dispatch(loadingFinished());
     } catch {
       dispatch(loadingFailed());
+      return;
+    }
+    dispatch(loadingFinished());
+    // Deleting a day's photos is slow, and selectors hide what has expired, so screens do not wait.
+    if (selectLoadedAccountId(getState())) {
+      await dispatch(purgeExpiredRecords()).catch(ignoreStorageError);
     }
   };
 }

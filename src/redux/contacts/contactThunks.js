@@ -5,7 +5,7 @@ import {
   listContacts,
   replaceContact,
 } from '../../database/contactRepository';
-import {MAX_NOTE_LENGTH} from '../../domain/limits';
+import {MAX_NOTE_LENGTH, PAGE_SIZE} from '../../domain/limits';
 import {mergePerson} from '../../domain/person';
 import {countCodePoints} from '../../domain/text';
 import {buildVCards} from '../../domain/vCard';
@@ -120,9 +120,13 @@ export function restoreContacts(contacts) {
 /** Opens the share sheet with the contacts as vCards. */
 export function shareContacts(contactIds) {
   return async (dispatch, getState, {database, sharing}) => {
-    await sharing.shareVCard(
-      buildVCards(await findContactsByIds(database, contactIds)),
-    );
+    const vCards = [];
+    // One page at a time, so that a large export does not block the JavaScript thread.
+    for (let start = 0; start < contactIds.length; start += PAGE_SIZE) {
+      const pageIds = contactIds.slice(start, start + PAGE_SIZE);
+      vCards.push(buildVCards(await findContactsByIds(database, pageIds)));
+    }
+    await sharing.shareVCard(vCards.join(''));
     return {};
   };
 }

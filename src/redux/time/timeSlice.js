@@ -17,8 +17,10 @@ export const timeSlice = createSlice({
       state.nowMs = nowMs;
       state.recordTimeMs = recordTimeMs;
     },
-    clockJumpedForward(state, {payload: deltaMs}) {
+    clockJumpedForward(state, {payload: {deltaMs, nowMs}}) {
       state.wallOffsetMs += deltaMs;
+      state.nowMs = nowMs;
+      state.recordTimeMs = nowMs;
     },
     /** Continues from the last run, so a clock set back in between counts as a jump. */
     clockCheckpointRestored(state, {payload: {checkpointAt, monotonicMs}}) {

@@ -26,7 +26,7 @@ export function readClock() {
       nowMs - clock.getMonotonicTimeMs() - selectWallOffsetMs(getState()),
     );
     if (jumpMs >= MIN_CLOCK_JUMP_MS) {
-      dispatch(clockJumpedForward(jumpMs));
+      dispatch(clockJumpedForward({deltaMs: jumpMs, nowMs}));
     }
     const isSetBack = jumpMs <= -MIN_CLOCK_JUMP_MS;
     return {nowMs, recordTimeMs: isSetBack ? nowMs - jumpMs : nowMs};
