@@ -1,4 +1,4 @@
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, BackHandler, Platform} from 'react-native';
 import {
   selectActiveProfile,
   selectProfiles,
@@ -241,6 +241,19 @@ describe('Profile setup', () => {
     await app.press('Close');
 
     expect(app.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('closes a sheet on the Android back button', async () => {
+    const {app} = await renderStep('profile');
+    const platformOs = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await app.press('Add a photo');
+    platformOs.restore();
+    const [, handleBack] = addListener.mock.lastCall;
+
+    await app.perform(handleBack);
+
+    expect(app.queryByText('Your photo')).not.toBeOnTheScreen();
   });
 
   test('adds an interest found by search to the form', async () => {
