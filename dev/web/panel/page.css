@@ -116,7 +116,7 @@ figcaption {
   inset: auto 24px 110px;
   padding: 10px 16px;
   border-radius: 18px;
-  background: rgb(28 23 22 / 92%);
+  background: #342b28;
   color: #ffffff;
   text-align: center;
   overflow-wrap: anywhere;
