@@ -66,7 +66,7 @@ export function createRelay({sightings, peers, verifySummary}) {
     return (
       sighting.ephemeralId !== null &&
       sighting.handle !== null &&
-      sighting.fetchCount === 0 &&
+      sighting.requestCount + sighting.verificationCount === 0 &&
       sightings.isRecent(sighting)
     );
   }
@@ -94,12 +94,12 @@ export function createRelay({sightings, peers, verifySummary}) {
 
   async function verifyAndList(session, envelope, sighting) {
     const isRemote = envelope.ephemeralId === session.remote.ephemeralId;
-    sighting.fetchCount += 1;
+    sighting.verificationCount += 1;
     const summary = await verifySummary(
       envelope,
       isRemote ? REMOTE_SUMMARY_PRIORITY : getSignalStrength(sighting),
     );
-    sighting.fetchCount -= 1;
+    sighting.verificationCount -= 1;
     if (summary && summary.peerId !== session.identity.keyPair.peerId) {
       const isFromAdvertiser = isRemote && session.target === sighting;
       peers.acceptSummary(summary, isFromAdvertiser);
@@ -134,7 +134,7 @@ export function createRelay({sightings, peers, verifySummary}) {
     // A response follows the order of its request. Reserving the head of the list makes
     // concurrent sessions fetch different summaries.
     const reserved = missingSightings.slice(0, getBatchSize(session));
-    reserved.forEach(sighting => (sighting.fetchCount += 1));
+    reserved.forEach(sighting => (sighting.requestCount += 1));
     const summaryCount = await session
       .sendRequest(
         {
@@ -147,7 +147,9 @@ export function createRelay({sightings, peers, verifySummary}) {
           onItem: handleSummary,
         },
       )
-      .finally(() => reserved.forEach(sighting => (sighting.fetchCount -= 1)));
+      .finally(() =>
+        reserved.forEach(sighting => (sighting.requestCount -= 1)),
+      );
     await remoteVerification;
     return summaryCount;
   }

@@ -72,14 +72,17 @@ export function createSessionPool({clock, getIdentity, exchange, onClose}) {
 
     hasOutgoingSession,
 
-    /** Returns whether a session is fetching from the phone behind `sighting`, in either role. */
+    /**
+     * Returns whether a session is fetching from the phone behind `sighting`. Anyone can name an ID
+     * in a HELLO, so an incoming session counts only once that ID has an undisputed summary.
+     */
     isInSession: sighting =>
       hasOutgoingSession(sighting.handle) ||
-      listSessions().some(
-        ({remote, isFinished}) =>
-          remote?.ephemeralId === sighting.ephemeralId &&
-          !isFinished &&
-          !sighting.isDisputed,
-      ),
+      (sighting.peer !== null &&
+        !sighting.isDisputed &&
+        listSessions().some(
+          ({remote, isFinished}) =>
+            remote?.ephemeralId === sighting.ephemeralId && !isFinished,
+        )),
   };
 }

@@ -43,8 +43,9 @@ export function createSightingTable(clock) {
       // The last time that a beacon or a HELLO carried the ID.
       identifiedAt: nowMs,
       peer: null,
-      // The number of requests and verifications in progress for this ID.
-      fetchCount: 0,
+      // The numbers of requests and of verifications in progress for this ID.
+      requestCount: 0,
+      verificationCount: 0,
       // Two keys claim the ID, and no connection to the advertiser has decided yet.
       isDisputed: false,
       // A connection to the advertiser has named the key of `peer`.

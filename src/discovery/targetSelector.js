@@ -3,6 +3,7 @@ import {
   DELAY_PER_SIGNAL_RANK_MS,
   FAIRNESS_ATTEMPT_INTERVAL,
   HANDLE_COOLDOWN_MS,
+  MAX_SIGNAL_RANK_DELAY_MS,
   RELAY_FALLBACK_FAILURE_COUNT,
 } from './tuning';
 
@@ -32,10 +33,11 @@ export function createTargetSelector({
   let hasTargetVanished = false;
   let needsRelayFallback = false;
 
+  /** A pending request to a relay does not count, because that relay may stall on purpose. */
   function isConnectable(sighting) {
     return (
       sighting.handle !== null &&
-      sighting.fetchCount === 0 &&
+      sighting.verificationCount === 0 &&
       sightings.isRecent(sighting) &&
       backoff.canRetry(sighting) &&
       !sessions.isInSession(sighting)
@@ -53,7 +55,10 @@ export function createTargetSelector({
       listed => getSignalStrength(listed) > strength,
     ).length;
     const ageMs = clock.getMonotonicTimeMs() - sighting.firstSeenAt;
-    return ageMs >= rank * DELAY_PER_SIGNAL_RANK_MS;
+    return (
+      ageMs >=
+      Math.min(rank * DELAY_PER_SIGNAL_RANK_MS, MAX_SIGNAL_RANK_DELAY_MS)
+    );
   }
 
   /** At times the beacon heard longest goes first, so that a strong flood cannot starve the others. */

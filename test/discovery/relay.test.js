@@ -1,3 +1,4 @@
+import {SLOW_LINK_SUMMARY_COUNT} from '../../src/discovery/tuning';
 import {MAX_SUMMARIES_PER_RESPONSE} from '../../src/protocol/limits';
 import {MessageType} from '../../src/protocol/messages';
 import {buildSummary, buildTestCard, replaceText} from '../protocol/fixtures';
@@ -46,8 +47,8 @@ function selectRequested(summaries) {
 }
 
 /** Resolves the SUMMARY messages with which `phone` answers a request for `ephemeralIds`. */
-async function requestSummaries(room, phone, ephemeralIds) {
-  const link = await createScriptedPeer(room).connectTo(phone, {
+async function requestSummaries(room, phone, ephemeralIds, mtu) {
+  const link = await createScriptedPeer(room, {mtu}).connectTo(phone, {
     greeting: [
       buildHello(buildSummary('visitor')),
       {type: MessageType.SUMMARY_REQUEST, ephemeralIds},
@@ -173,26 +174,32 @@ describe('serving', () => {
     expect(messages).toEqual([]);
   });
 
-  test('a response holds at most 32 summaries', async () => {
-    const room = createRoom();
-    const summaries = Array.from(
-      {length: MAX_SUMMARIES_PER_RESPONSE + 1},
-      (_, index) => buildSummary(`person_${index}`),
-    );
-    summaries.forEach(summary => addSilentAdvertiser(room, summary));
-    addRelay(room, ids => selectRequested(summaries)(ids).slice(0, 20));
-    const alex = room.addPhone('alex');
-    await room.advance(DISCOVERY_MS);
+  test.each([
+    [MAX_SUMMARIES_PER_RESPONSE, 185],
+    [SLOW_LINK_SUMMARY_COUNT, 23],
+  ])(
+    'a response holds at most %i summaries at MTU %i',
+    async (maxCount, mtu) => {
+      const room = createRoom();
+      const summaries = Array.from({length: maxCount + 1}, (_, index) =>
+        buildSummary(`person_${index}`),
+      );
+      summaries.forEach(summary => addSilentAdvertiser(room, summary));
+      addRelay(room, ids => selectRequested(summaries)(ids).slice(0, 20));
+      const alex = room.addPhone('alex');
+      await room.advance(DISCOVERY_MS);
 
-    const messages = await requestSummaries(
-      room,
-      alex,
-      summaries.map(summary => summary.ephemeralId),
-    );
+      const messages = await requestSummaries(
+        room,
+        alex,
+        summaries.map(summary => summary.ephemeralId),
+        mtu,
+      );
 
-    expect(alex.listPeers()).toHaveLength(summaries.length + 1);
-    expect(messages).toHaveLength(MAX_SUMMARIES_PER_RESPONSE);
-  });
+      expect(alex.listPeers()).toHaveLength(summaries.length + 1);
+      expect(messages).toHaveLength(maxCount);
+    },
+  );
 });
 
 describe('two keys that claim one ID', () => {
