@@ -40,6 +40,8 @@
  *
  * `backgroundService`, which keeps the process running with the screen off
  * - `start({title, body, channelName})`, `stop()`, and `isRunning()`, which resolves a boolean.
+ * - `subscribeToStop(listener)` returns the unsubscribe function. `listener()` runs when the service
+ *   ends while the process lives. It may also run after `stop()`.
  */
 
 export const BluetoothState = {

@@ -11,7 +11,10 @@ import {
   radarPaused,
 } from '../redux/radar/radarSlice';
 import {selectNeedsBackgroundService} from '../redux/radar/radarStatusSelectors';
-import {storeBackgroundRadarState} from '../redux/radar/radarThunks';
+import {
+  detectPausedRadar,
+  storeBackgroundRadarState,
+} from '../redux/radar/radarThunks';
 import {observeStore} from './observeStore';
 import {startTimeout} from './timerControls';
 
@@ -112,6 +115,8 @@ export function startBackgroundRadar({
   }
 
   const stopFunctions = [
+    // Without the service no timer runs, so the card would stay on the air under one ID.
+    backgroundService.subscribeToStop(() => runTask(detectPausedRadar())),
     observeStore(store, selectServiceInputs, () => {
       queue = queue.then(synchronizeService);
     }),

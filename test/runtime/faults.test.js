@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../src/domain/limits';
+import {HOUR_MS, SECOND_MS} from '../../src/domain/limits';
 import {withdrawAgeCheck} from '../../src/redux/account/accountThunks';
 import {selectAppStatus} from '../../src/redux/app/appSlice';
 import {blockPerson} from '../../src/redux/blocks/blockThunks';
@@ -91,11 +91,11 @@ describe('a service that is killed in the background', () => {
     context.setForeground(false);
     await context.simulation.advance(0);
     context.phone.services.radio.controls.stopBackgroundService();
-    await context.simulation.advance(MINUTE_MS);
+    await context.simulation.advance(0);
     return context;
   }
 
-  test('ends the broadcast within a minute', async () => {
+  test('ends the broadcast at once', async () => {
     const {phone} = await killService();
 
     expect(phone.services.radio.controls.isAdvertising()).toBe(false);

@@ -18,6 +18,7 @@ export function createSimulatedRadio(environment, device) {
     device,
   );
   const stateListeners = new Set();
+  const serviceStopListeners = new Set();
   let isServiceRunning = false;
   let isServiceFailing = false;
 
@@ -47,6 +48,7 @@ export function createSimulatedRadio(environment, device) {
 
   function killProcess() {
     stateListeners.clear();
+    serviceStopListeners.clear();
     isServiceRunning = false;
     abandonGroup();
     device.attempt?.abandon();
@@ -110,6 +112,7 @@ export function createSimulatedRadio(environment, device) {
 
     stopBackgroundService() {
       isServiceRunning = false;
+      [...serviceStopListeners].forEach(listener => listener());
     },
 
     remove() {
@@ -166,6 +169,10 @@ export function createSimulatedRadio(environment, device) {
       },
       stop: async () => controls.stopBackgroundService(),
       isRunning: async () => isServiceRunning,
+      subscribeToStop(listener) {
+        serviceStopListeners.add(listener);
+        return () => serviceStopListeners.delete(listener);
+      },
     },
   };
 }

@@ -9,7 +9,7 @@ export const timeSlice = createSlice({
     // The same instant for encounters and buzzes. After the clock is set back, it is later than
     // `nowMs` until their stored times have been shifted.
     recordTimeMs: 0,
-    // Record time minus monotonic time. It changes when the clock is set or the phone sleeps.
+    // Record time minus monotonic time. A lower difference reveals that the clock was set back.
     wallOffsetMs: 0,
   },
   reducers: {

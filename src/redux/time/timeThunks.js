@@ -17,7 +17,7 @@ const CHECKPOINT_INTERVAL_MS = MINUTE_MS;
 
 /**
  * Returns `{nowMs, recordTimeMs}`, as described in `timeSlice`. A forward jump cannot be told from
- * sleep, and counts as elapsed time.
+ * time spent asleep or closed, and counts as elapsed time.
  */
 export function readClock() {
   return (dispatch, getState, {clock}) => {
