@@ -15,11 +15,9 @@ export function InlineError({message}) {
   }
   return (
     <View style={styles.row}>
-      <Icon
-        name="alert-circle-outline"
-        size={isLargeText ? 30 : 18}
-        color="error"
-      />
+      {!isLargeText && (
+        <Icon name="alert-circle-outline" size={18} color="error" />
+      )}
       <AppText variant="secondary" color="error" style={styles.message}>
         {message}
       </AppText>

@@ -9,7 +9,8 @@ import {Touchable} from './Touchable';
 /**
  * A row of a `Card`, and one focus stop for screen readers.
  * - Start: `icon` (a tile, dropped when the text is large) or any `leading` element.
- * - Middle: `title`, `subtitle`, then `children`. `isTitleTruncated` shortens a long title.
+ * - Middle: `title`, `subtitle`, then `children`. `isTitleTruncated` shortens a long title
+ *   unless the text is large.
  * - End: `trailingIcon` or any static `trailing` element.
  * - `action` is a separate control after the row. With large text it moves below the row,
  *   unless `isActionCompact`.
@@ -52,7 +53,7 @@ export function ListRow({
           <AppText
             variant="bodyStrong"
             color={isDestructive ? 'error' : 'text'}
-            numberOfLines={isTitleTruncated ? 1 : undefined}
+            numberOfLines={isTitleTruncated && !isLargeText ? 1 : undefined}
             ellipsizeMode="middle"
           >
             {title}

@@ -4,7 +4,7 @@ async function openRecovery({page, phone}) {
   await phone.start();
   await phone.control('keyStore.setReadFailing', true);
   await phone.restart();
-  await page.getByText('We can’t open your data').waitFor();
+  await page.getByText('Your data can’t be opened').waitFor();
 }
 
 /** Returns the state that shows `expectedText` after the age check runs under `control`. */
