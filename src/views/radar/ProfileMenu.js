@@ -6,9 +6,9 @@ import {Avatar} from '../../components/Avatar';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
-import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
+import {SelectionMark} from '../../components/SelectionMark';
 import {useTheme} from '../../components/ThemeProvider';
 import {countCodePoints} from '../../domain/text';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
@@ -100,12 +100,7 @@ function ProfileOption({profile, isActive, onPress}) {
       }
       title={profile.name}
       subtitle={profile.username}
-      trailing={
-        <Icon
-          name={isActive ? 'check-circle' : 'circle-outline'}
-          color={isActive ? 'primary' : 'outline'}
-        />
-      }
+      trailing={<SelectionMark isSelected={isActive} />}
       onPress={onPress}
     />
   );
