@@ -71,6 +71,7 @@ export function createExchange({
     // Cards would delay the acknowledgement. A buzz may also start during the exchange.
     await buzzSender.waitForAttempts(session);
     await fetchCards(session);
+    await session.waitUntilClosable();
     await buzzSender.waitForAttempts(session);
     session.finish();
   }

@@ -95,10 +95,7 @@ export function createScheduler({
       .map(buzz => peers.findPeer(buzz.peerId)?.sighting)
       .filter(
         sighting =>
-          sighting &&
-          sighting.handle !== null &&
-          !hasVanished(sighting) &&
-          !sessions.hasOutgoingSession(sighting.handle),
+          sighting && sighting.handle !== null && !hasVanished(sighting),
       );
   }
 
@@ -119,6 +116,16 @@ export function createScheduler({
       elapsedMs >= BACKGROUND_BATCH_DURATION_MS &&
       elapsedMs < BACKGROUND_BATCH_INTERVAL_MS
     );
+  }
+
+  /** Opens no other link while that of a buzz is being set up, because links slow each other. */
+  function connectToBuzzTarget(buzzTargets) {
+    const target = buzzTargets.find(
+      ({handle}) => !sessions.hasOutgoingSession(handle),
+    );
+    if (target) {
+      connectTo(target, {isForBuzz: true});
+    }
   }
 
   function connectToNextTarget() {
@@ -150,7 +157,7 @@ export function createScheduler({
         cancelAttempt();
       }
     } else if (buzzTargets.length > 0) {
-      connectTo(buzzTargets[0], {isForBuzz: true});
+      connectToBuzzTarget(buzzTargets);
     } else if (isBetweenBackgroundBatches() && !hasWaitingBuzz) {
       wakeAt(batchStartedAt + BACKGROUND_BATCH_INTERVAL_MS);
     } else if (sessions.countOutgoingSessions() < MAX_OUTGOING_SESSION_COUNT) {

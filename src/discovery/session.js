@@ -12,7 +12,9 @@ import {MIN_FAST_LINK_MTU} from './tuning';
  * - `target` is the sighting that this phone connected to, or null for an incoming connection.
  * - `responders[type](session, request)` resolves the messages that answer a request.
  * - `listeners[type](session, message)` receives the messages that belong to no request.
- * - `onHello(session)` runs when `session.remote` is known. The caller ends with `finish()`.
+ * - `onHello(session)` runs when `session.remote` is known.
+ *
+ * After its last request, the caller awaits `waitUntilClosable()` and calls `finish()`.
  */
 export function createSession(options) {
   const {connection, clock, identity, target, responders, listeners} = options;
@@ -24,7 +26,8 @@ export function createSession(options) {
   });
   let pendingRequest = null;
   let receivedRequestCount = 0;
-  let isRemoteFinished = false;
+  let resolveRemoteDone;
+  const remoteDone = new Promise(resolve => (resolveRemoteDone = resolve));
 
   const session = {
     identity,
@@ -43,6 +46,8 @@ export function createSession(options) {
     start,
     sendRequest,
     finish,
+    /** The central stays until the peripheral has sent DONE or the link has closed. */
+    waitUntilClosable: () => (target ? remoteDone : Promise.resolve()),
   };
 
   function start() {
@@ -78,10 +83,10 @@ export function createSession(options) {
   /** The central closes the link, because a peripheral cannot on every platform. */
   function finish() {
     session.isFinished = true;
-    if (!target) {
-      link.send({type: MessageType.DONE});
-    } else if (isRemoteFinished) {
+    if (target) {
       link.close();
+    } else {
+      link.send({type: MessageType.DONE});
     }
   }
 
@@ -115,10 +120,7 @@ export function createSession(options) {
       };
       options.onHello(session);
     } else if (type === MessageType.DONE) {
-      isRemoteFinished = true;
-      if (session.isFinished) {
-        link.close();
-      }
+      resolveRemoteDone();
     } else if (type in responders) {
       receivedRequestCount += 1;
       assertValid(
@@ -135,6 +137,7 @@ export function createSession(options) {
 
   function handleClose() {
     session.isClosed = true;
+    resolveRemoteDone();
     pendingRequest?.reject(new RadioError(RadioErrorCode.CONNECTION_CLOSED));
     options.onClose(session);
   }

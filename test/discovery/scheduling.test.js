@@ -7,7 +7,12 @@ import {ScanMode} from '../../src/domain/radio';
 import {MessageType} from '../../src/protocol/messages';
 import {buildSummary} from '../protocol/fixtures';
 import {createRoom, DISCOVERY_MS} from './support/room';
-import {createScriptedPeer, createServingScript} from './support/scriptedPeer';
+import {
+  buildHello,
+  createScriptedPeer,
+  createServingScript,
+  listMessages,
+} from './support/scriptedPeer';
 
 function addServingPeer(room, name, position) {
   const summary = buildSummary(name);
@@ -160,4 +165,21 @@ test('a listed peer is asked for the card of a phone that keeps failing', async 
   await room.advance(20000);
 
   expect(alex.listUsernames()).toEqual(['mara', 'relay']);
+});
+
+test('a buzz uses a link that only waits for the other side to finish', async () => {
+  const room = createRoom();
+  const summary = buildSummary('mara');
+  const mara = createScriptedPeer(room);
+  mara.advertise(summary.ephemeralId, {
+    ...createServingScript(summary),
+    greeting: [buildHello(summary)],
+  });
+  const alex = room.addPhone('alex');
+  await room.advance(1000);
+
+  alex.startBuzz('mara');
+  await room.advance(100);
+
+  expect(listMessages(mara.incomingLinks[0], MessageType.BUZZ)).toHaveLength(1);
 });
