@@ -160,7 +160,6 @@ export function createEngineTargets() {
     const sender = buildSender(random);
     const ephemeralIds = [phone.getEphemeralId(), sender.ephemeralId];
     const messages = [
-      buildHello(sender),
       {type: MessageType.SUMMARY, bytes: sender.bytes},
       {type: MessageType.END_OF_RESPONSE},
       {type: MessageType.SUMMARY_REQUEST, ephemeralIds},
@@ -178,8 +177,14 @@ export function createEngineTargets() {
         random.getFloat() < 0.1 ? pickItem(random, messages) : message,
       ),
     );
-    const greeting = [mutateBytes(concatBytes(...frames), random)];
-    const {findCard} = await runScript({greeting});
+    const replies = [mutateBytes(concatBytes(...frames), random)];
+    const hello = encodeFrame(buildHello(sender));
+    const {findCard} = await runScript({
+      greeting: [random.getFloat() < 0.1 ? mutateBytes(hello, random) : hello],
+      // A summary is valid only after its request, which is the engine's second message.
+      respond: ({type}) =>
+        type === MessageType.SUMMARY_REQUEST ? replies.splice(0) : [],
+    });
     return findCard(sender) !== undefined;
   }
 
