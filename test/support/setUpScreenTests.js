@@ -1,5 +1,5 @@
 import {format} from 'node:util';
-import {Dimensions} from 'react-native';
+import {Dimensions, Platform, ReactNativeVersion} from 'react-native';
 import {setUpTests} from 'react-native-reanimated';
 
 // React Native's preset reports 200% text, which selects the stacked layouts.
@@ -11,6 +11,10 @@ jest.mock(
 );
 setUpTests();
 Dimensions.set({window: PHONE_WINDOW, screen: PHONE_WINDOW});
+
+// The preset reports version 1000, for which the stack navigator uses a deprecated API.
+const {major, minor, patch} = ReactNativeVersion;
+Platform.constants.reactNativeVersion = {major, minor, patch};
 
 // Transitions and snackbars use global timers. Faked, they fire only inside `act`.
 jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
