@@ -1,17 +1,12 @@
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
-import {
-  avatarBackgrounds,
-  radius,
-  TRANSITION_DURATION_MS,
-} from '../assets/theme';
+import Animated from 'react-native-reanimated';
+import {avatarBackgrounds, radius} from '../assets/theme';
 import {getThumbnailUri} from '../domain/card';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {useTheme} from './ThemeProvider';
-
-const FADE_IN = FadeIn.duration(TRANSITION_DURATION_MS);
+import {FADE_IN} from './transitions';
 
 /** Returns the first character of the first two underscore-separated words of `username`. */
 function getInitials(username) {

@@ -1,21 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import Animated, {FadeIn} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {
-  radius,
-  shadows,
-  spacing,
-  TRANSITION_DURATION_MS,
-} from '../assets/theme';
+import {radius, shadows, spacing} from '../assets/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Divider} from './Card';
 import {IconTile} from './IconTile';
 import {Overlay} from './Overlay';
 import {useTheme} from './ThemeProvider';
-
-const FADE_IN = FadeIn.duration(TRANSITION_DURATION_MS);
+import {FADE_IN, FADE_OUT} from './transitions';
 
 /**
  * A modal question, open while it is mounted. The text and `children` scroll, so both actions
@@ -45,6 +39,7 @@ export function Dialog({
     >
       <Animated.View
         entering={FADE_IN}
+        exiting={FADE_OUT}
         style={[styles.dialog, {backgroundColor: colors.surface}]}
       >
         <ScrollView

@@ -3,19 +3,29 @@ import {spacing} from '../assets/theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {IconTile} from './IconTile';
+import {useTheme} from './ThemeProvider';
 
-/** Says why there is nothing to show, and offers the next step as an optional action. */
+/**
+ * Says why there is nothing to show, and offers the next step as an optional action.
+ * `isCentered` centers it in the free height of its parent.
+ */
 export function EmptyState({
   icon,
   title,
   message,
   actionLabel,
   onAction,
-  style,
+  isCentered,
 }) {
+  const {isLargeText} = useTheme();
+
   return (
-    <View style={[styles.container, style]}>
-      <IconTile icon={icon} size={64} isRound />
+    <View style={[styles.container, isCentered && styles.centered]}>
+      {!isLargeText && (
+        <View style={styles.icon}>
+          <IconTile icon={icon} size={64} isRound />
+        </View>
+      )}
       <AppText role="heading" variant="heading" isCentered style={styles.title}>
         {title}
       </AppText>
@@ -40,7 +50,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.medium,
     paddingVertical: spacing.large,
   },
-  title: {alignSelf: 'stretch', marginTop: spacing.medium},
+  centered: {flexGrow: 1, justifyContent: 'center'},
+  icon: {marginBottom: spacing.medium},
+  title: {alignSelf: 'stretch'},
   message: {width: '100%', maxWidth: 320, marginTop: spacing.tiny},
   action: {
     maxWidth: '100%',

@@ -1,12 +1,17 @@
 import {StyleSheet, View} from 'react-native';
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
+import {useTheme} from './ThemeProvider';
 
 /** One benefit, with an icon. `isOnHeader` selects the colors for a `Hero`. */
 export function FeatureRow({icon, title, description, isOnHeader}) {
+  const {isLargeText} = useTheme();
+
   return (
     <View accessible style={styles.row}>
-      <IconTile icon={icon} variant={isOnHeader ? 'headerTile' : 'tonal'} />
+      {!isLargeText && (
+        <IconTile icon={icon} variant={isOnHeader ? 'headerTile' : 'tonal'} />
+      )}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={isOnHeader ? 'onHeader' : 'text'}>
           {title}

@@ -9,11 +9,11 @@ import {useTheme} from './ThemeProvider';
 /**
  * The bar at the top of a screen; it extends under the status bar.
  * `onBack` adds a back arrow and `onClose` a cross; either makes the title smaller.
- * `actions` are controls at the end, in a 'header' variant.
+ * `actions` are controls at the end, in a 'header' variant. Large text drops `subtitle`.
  */
 export function Header({title, overline, subtitle, onBack, onClose, actions}) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const {colors, isLargeText} = useTheme();
   const insets = useSafeAreaInsets();
   const hasNavigation = Boolean(onBack || onClose);
 
@@ -59,7 +59,7 @@ export function Header({title, overline, subtitle, onBack, onClose, actions}) {
         </View>
         {actions}
       </View>
-      {subtitle ? (
+      {subtitle && !isLargeText ? (
         <AppText variant="secondary" color="onHeader" style={styles.subtitle}>
           {subtitle}
         </AppText>

@@ -9,16 +9,32 @@ import {
 } from '../assets/theme';
 import {useTheme} from './ThemeProvider';
 
+/**
+ * Returns `[text, setText]`, where `text` follows `value`. Inside a `Portal`, `value` arrives one
+ * render after the keystroke. Until then a `TextInput` on a phone would restore the previous text,
+ * which moves the cursor and ends the keyboard's composition.
+ */
+function useImmediateText(value) {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+  return [text, setText];
+}
+
 /** The outlined input of `TextField` and `SearchField`. Other props go to the `TextInput`. */
 export function InputBox({
   leading,
   trailing,
   isInvalid,
-  onFocus,
-  onBlur,
+  value,
+  onChangeText,
   ...inputProps
 }) {
   const {colors, isDark} = useTheme();
+  const [text, setText] = useImmediateText(value);
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const borderColor = isInvalid ? colors.error : validBorderColor;
@@ -38,14 +54,13 @@ export function InputBox({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.primary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        onFocus={event => {
-          setIsFocused(true);
-          onFocus?.(event);
+        value={text}
+        onChangeText={nextText => {
+          setText(nextText);
+          onChangeText(nextText);
         }}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           inputProps.multiline && styles.multilineInput,
@@ -76,8 +91,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.compact,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
-  multilineInput: {minHeight: 2 * sizes.touchTarget, textAlignVertical: 'top'},
+  // Without a height, a multi-line input grows with its text.
+  multilineInput: {
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
 });

@@ -11,7 +11,7 @@ import {Touchable} from './Touchable';
  * - Start: `icon` (a tile, dropped when the text is large) or any `leading` element.
  * - Middle: `title`, `subtitle`, then `children`. `isTitleTruncated` shortens a long title
  *   unless the text is large.
- * - End: `trailingIcon` or any static `trailing` element.
+ * - End: `trailingIcon` (also dropped) or any static `trailing` element.
  * - `action` is a separate control after the row. With large text it moves below the row,
  *   unless `isActionCompact`.
  * Other props go to the row's pressable.
@@ -66,7 +66,7 @@ export function ListRow({
           {children}
         </View>
         {trailing}
-        {trailingIcon && <Icon name={trailingIcon} size={22} />}
+        {trailingIcon && !isLargeText && <Icon name={trailingIcon} size={22} />}
       </Content>
       {action && (
         <View style={isStacked && styles.stackedAction}>{action}</View>

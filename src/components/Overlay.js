@@ -7,16 +7,14 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, {FadeIn, FadeOut} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {spacing, TRANSITION_DURATION_MS} from '../assets/theme';
+import {spacing} from '../assets/theme';
 import {Portal} from './PortalHost';
 import {useTheme} from './ThemeProvider';
+import {FADE_IN, FADE_OUT} from './transitions';
 import {useAnnouncement} from './useAnnouncement';
 import {useBackButton} from './useBackButton';
-
-const FADE_IN = FadeIn.duration(TRANSITION_DURATION_MS);
-const FADE_OUT = FadeOut.duration(TRANSITION_DURATION_MS);
 
 /**
  * The modal layer of `BottomSheet` and `Dialog`, named `title`. A press on the scrim, Android's

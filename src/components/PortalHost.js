@@ -12,12 +12,12 @@ const SetLayerContext = createContext(null);
 
 /**
  * Draws the content of each `Portal` above `children`, in opening order, and hides everything
- * below the top layer from screen readers.
+ * below the top layer from screen readers. `banner` stays above every layer, and can open its own.
  *
  * It replaces React Native's `Modal`, which on iOS cannot open while another one, the photo
  * picker or the share sheet is opening or closing, and which would cover the snackbar.
  */
-export function PortalHost({children}) {
+export function PortalHost({banner, children}) {
   const [layers, setLayers] = useState(new Map());
 
   const setLayer = useCallback((id, content) => {
@@ -51,6 +51,7 @@ export function PortalHost({children}) {
           {content}
         </View>
       ))}
+      {banner}
     </SetLayerContext>
   );
 }

@@ -22,12 +22,13 @@ import {
 import {AppText} from './AppText';
 import {Chip} from './Chip';
 import {useTheme} from './ThemeProvider';
+import {FADE_OUT} from './transitions';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 10000;
 /** Clears the tab bar, or a footer with one row of buttons. */
 const BOTTOM_OFFSET = 80;
-const FADE_IN = FadeInDown.duration(TRANSITION_DURATION_MS);
+const RISE_IN = FadeInDown.duration(TRANSITION_DURATION_MS);
 
 const ShowSnackbarContext = createContext(null);
 
@@ -77,7 +78,8 @@ function Snackbar({message, actionLabel, onAction, onHide}) {
 
   return (
     <Animated.View
-      entering={FADE_IN}
+      entering={RISE_IN}
+      exiting={FADE_OUT}
       style={[
         styles.snackbar,
         !onAction && styles.untouchable,

@@ -1,5 +1,4 @@
 import {createStackNavigator} from '@react-navigation/stack';
-import {IncomingBuzzBanner} from '../views/buzz/IncomingBuzzBanner';
 import {RecentBuzzesScreen} from '../views/buzz/RecentBuzzesScreen';
 import {ContactDetailScreen} from '../views/contacts/ContactDetailScreen';
 import {PaywallScreen} from '../views/paywall/PaywallScreen';
@@ -21,30 +20,27 @@ export function MainNavigator() {
   const screenOptions = useStackOptions();
 
   return (
-    <>
-      <Stack.Navigator screenOptions={screenOptions}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen
-          name="PeerDetail"
-          component={PeerDetailScreen}
-          getId={({params}) => params.peerId}
-        />
-        <Stack.Screen
-          name="ContactDetail"
-          component={ContactDetailScreen}
-          getId={({params}) => params.contactId}
-        />
-        <Stack.Screen name="RecentBuzzes" component={RecentBuzzesScreen} />
-        <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Subscription" component={SubscriptionScreen} />
-        <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="Licences" component={LicencesScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
-        <Stack.Screen name="AgeCheck" component={AgeCheckScreen} />
-      </Stack.Navigator>
-      <IncomingBuzzBanner />
-    </>
+    <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen
+        name="PeerDetail"
+        component={PeerDetailScreen}
+        getId={({params}) => params.peerId}
+      />
+      <Stack.Screen
+        name="ContactDetail"
+        component={ContactDetailScreen}
+        getId={({params}) => params.contactId}
+      />
+      <Stack.Screen name="RecentBuzzes" component={RecentBuzzesScreen} />
+      <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+      <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="Paywall" component={PaywallScreen} />
+      <Stack.Screen name="AgeCheck" component={AgeCheckScreen} />
+    </Stack.Navigator>
   );
 }

@@ -6,6 +6,7 @@ import {SnackbarProvider} from '../components/SnackbarProvider';
 import {useTheme} from '../components/ThemeProvider';
 import {selectAppStatus} from '../redux/app/appSlice';
 import {selectSetupStep} from '../redux/app/selectSetupStep';
+import {IncomingBuzzBanner} from '../views/buzz/IncomingBuzzBanner';
 import {LaunchScreen} from '../views/launch/LaunchScreen';
 import {RecoveryScreen} from '../views/launch/RecoveryScreen';
 import {MainNavigator} from './MainNavigator';
@@ -43,7 +44,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer key={phase} theme={theme}>
       <SnackbarProvider>
-        <PortalHost>
+        <PortalHost banner={phase === 'main' && <IncomingBuzzBanner />}>
           {phase === 'loading' && <LaunchScreen />}
           {phase === 'unreadable' && <RecoveryScreen />}
           {phase === 'setup' && <SetupNavigator step={setupStep} />}

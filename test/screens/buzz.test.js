@@ -1,3 +1,4 @@
+import {within} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {BUZZ_ALERT_INTERVAL_MS, BUZZ_TIMEOUT_MS} from '../../src/domain/limits';
 import {peerDetailRequested} from '../../src/redux/app/appSlice';
@@ -182,6 +183,15 @@ describe('receiving a buzz', () => {
     expect(app.getByText('Hi from row 3!')).toBeOnTheScreen();
   });
 
+  test('opens the sender from a banner that arrives over a sheet', async () => {
+    const {app, receiveBuzzFrom} = await renderBuzzSheet();
+    await receiveBuzzFrom(2);
+
+    await app.press(/person_2 buzzed you/);
+
+    expect(app.getByRole('heading', {name: 'person_2'})).toBeOnTheScreen();
+  });
+
   test('shows one banner for a burst', async () => {
     const {app, receiveBuzzFrom} = await renderPhone();
 
@@ -199,8 +209,9 @@ describe('receiving a buzz', () => {
     await app.press('Block');
     await advanceRendered(simulation, BUZZ_ALERT_INTERVAL_MS);
     await receiveBuzzFrom(2);
+    const dialog = within(app.getByLabelText('Block person_1?'));
 
-    await app.press('Block');
+    await app.pressElement(dialog.getByRole('button', {name: 'Block'}));
 
     expect(phone.select(selectBlocks)).toMatchObject([
       {displayName: 'person_1'},

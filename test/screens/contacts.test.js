@@ -1,5 +1,6 @@
 import {fireEvent} from '@testing-library/react-native';
 import {View} from 'react-native';
+import {deleteContacts} from '../../src/redux/contacts/contactThunks';
 import {saveContact} from '../../src/redux/contacts/saveContact';
 import {addPeer, addPhonePair} from '../support/peers';
 import {renderPhones} from '../support/renderPhones';
@@ -78,6 +79,28 @@ describe('Contacts', () => {
     expect(app.getByText('june')).toBeOnTheScreen();
   });
 
+  test('deselects a contact that a search hides', async () => {
+    const {app} = await renderContacts();
+    await fireRowEvent(app, 'june', 'longPress');
+    await app.press(/^mara_k/, 'checkbox');
+
+    await app.enterText('Search contacts', 'june');
+
+    expect(app.getByText('1 selected')).toBeOnTheScreen();
+  });
+
+  test('deselects a contact that is deleted elsewhere', async () => {
+    const {app, phone} = await renderContacts();
+    await fireRowEvent(app, 'june', 'longPress');
+    const contactIds = phone
+      .queryFile('SELECT id FROM contacts')
+      .map(row => row.id);
+
+    await app.perform(() => phone.dispatch(deleteContacts(contactIds)));
+
+    expect(app.getByText('0 selected')).toBeOnTheScreen();
+  });
+
   test('shares the contacts of a long-press selection', async () => {
     const {app, phone} = await renderContacts();
     await fireRowEvent(app, 'june', 'longPress');
@@ -130,7 +153,7 @@ describe('a contact', () => {
 
     await app.press('Show map');
 
-    expect(app.getByText(/The map needs connection/)).toBeOnTheScreen();
+    expect(app.getByText(/The map needs a connection/)).toBeOnTheScreen();
   });
 });
 
@@ -141,6 +164,20 @@ describe('History', () => {
     expect(app.getByRole('button', {name: /^mara_k/})).toHaveTextContent(
       /24 h 00 m/,
     );
+  });
+
+  test('reads the time left in words', async () => {
+    const {app} = await renderHistory();
+
+    expect(app.getByLabelText('deleted in 24 hours')).toBeOnTheScreen();
+  });
+
+  test('confirms the deletion of a row', async () => {
+    const {app} = await renderHistory();
+
+    await runRowAction(app, 'mara_k', 'delete');
+
+    expect(app.getByText('mara_k deleted from your history')).toBeOnTheScreen();
   });
 
   test('saves a row as a contact', async () => {

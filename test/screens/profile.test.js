@@ -1,3 +1,7 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {AppText} from '../../src/components/AppText';
+import {InputBox} from '../../src/components/InputBox';
+import {ThemeProvider} from '../../src/components/ThemeProvider';
 import {selectIsAgeVerified} from '../../src/redux/account/accountSlice';
 import {withdrawAgeCheck} from '../../src/redux/account/accountThunks';
 import {
@@ -199,4 +203,24 @@ test('verifies the age again after the check was withdrawn', async () => {
   await app.press('Verify with Google');
 
   expect(phone.select(selectIsAgeVerified)).toBe(true);
+});
+
+test('an input shows typed text before its owner passes it back', () => {
+  render(<InputBox aria-label="Name" value="" onChangeText={() => {}} />, {
+    wrapper: ThemeProvider,
+  });
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'a');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('a');
+});
+
+test('a long address can wrap after its separators', () => {
+  render(<AppText>maximilian@research.example.com</AppText>, {
+    wrapper: ThemeProvider,
+  });
+
+  expect(
+    screen.getByText('maximilian@\u200Bresearch.\u200Bexample.\u200Bcom'),
+  ).toBeOnTheScreen();
 });

@@ -69,16 +69,31 @@ describe('radar switch', () => {
     expect(app.getByText('No one nearby yet')).toBeOnTheScreen();
   });
 
-  test('names the new profile after a switch from the menu', async () => {
+  async function renderWithProfiles(extraNames) {
     const {app, dispatch} = await renderRadar({isPro: true});
-    await dispatch(
-      createProfile(buildDraft({name: 'Work', username: 'sunny_work'})),
-    );
+    for (const name of extraNames) {
+      await dispatch(
+        createProfile(buildDraft({name, username: `sunny_${name}`})),
+      );
+    }
+    return app;
+  }
+
+  test('switches between two profiles with one press', async () => {
+    const app = await renderWithProfiles(['Work']);
+
+    await app.press('Personal, switch to Work');
+
+    expect(app.getByText('Visible as sunny_Work')).toBeOnTheScreen();
+  });
+
+  test('switches among three profiles from a menu', async () => {
+    const app = await renderWithProfiles(['Work', 'Festival']);
     await app.press('Personal, switch profile');
 
-    await app.press('Work', 'radio');
+    await app.press('Festival', 'radio');
 
-    expect(app.getByText('Visible as sunny_work')).toBeOnTheScreen();
+    expect(app.getByText('Visible as sunny_Festival')).toBeOnTheScreen();
   });
 });
 
@@ -106,7 +121,7 @@ describe('radar problems', () => {
       reportErrors({scanError: RadioErrorCode.SCAN_FAILED}),
     ],
     [
-      'Others may not find you',
+      'Others may not see you',
       reportErrors({advertisingError: RadioErrorCode.ADVERTISING_FAILED}),
     ],
     [

@@ -53,6 +53,16 @@ describe('recovery', () => {
 });
 
 describe('Welcome', () => {
+  test('asks for a connection before the first attempt while offline', async () => {
+    const {app, services} = await renderStep('welcome');
+
+    await app.perform(() => services.connectivity.controls.setOnline(false));
+
+    expect(
+      app.getByText('Age check needs a connection once'),
+    ).toBeOnTheScreen();
+  });
+
   test.each([
     [{status: 'offline'}, 'Age check needs a connection once', 'Retry'],
     [

@@ -17,12 +17,12 @@ import {
   buzzBannerDismissed,
   selectBuzzBanner,
 } from '../../redux/buzzes/buzzesSlice';
-import {BlockDialog} from '../peer/BlockDialog';
+import {BlockDialog} from '../shared/BlockDialog';
 
 const SLIDE_IN = SlideInUp.duration(TRANSITION_DURATION_MS);
 const SLIDE_OUT = SlideOutUp.duration(TRANSITION_DURATION_MS);
 
-/** Floats over every screen when a buzz arrives. A burst shows as one banner with a count. */
+/** Floats over every screen, sheet and dialog when a buzz arrives. A burst shows as one banner with a count. */
 export function IncomingBuzzBanner() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -36,6 +36,7 @@ export function IncomingBuzzBanner() {
 
   function showSender() {
     dismissBanner();
+    setPersonToBlock(null);
     navigation.navigate('PeerDetail', {peerId: banner.buzz.peerId});
   }
 

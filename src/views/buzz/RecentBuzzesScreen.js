@@ -16,14 +16,15 @@ import {getNamesakeSuffixes} from '../../domain/person';
 import {selectRecentBuzzes} from '../../redux/buzzes/buzzesSlice';
 import {markBuzzesRead} from '../../redux/buzzes/receiveBuzz';
 import {ignoreStorageError} from '../../redux/ignoreStorageError';
-import {BuzzStatus} from './BuzzStatus';
+import {BuzzStatus} from '../shared/BuzzStatus';
+import {formatName} from '../shared/formatName';
 
 const BuzzRow = memo(function BuzzRow({buzz, suffix}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {colors, isLargeText} = useTheme();
   const {username, thumb} = buzz.card;
-  const name = suffix ? t('lists.namesake', {username, suffix}) : username;
+  const name = formatName(username, suffix, t);
 
   return (
     <Touchable
@@ -83,7 +84,7 @@ export function RecentBuzzesScreen({navigation}) {
             message={t('buzz.recent.empty.message')}
             actionLabel={t('buzz.recent.empty.action')}
             onAction={navigation.goBack}
-            style={styles.empty}
+            isCentered
           />
         }
         ListFooterComponent={
@@ -126,6 +127,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.small,
   },
   title: {flexShrink: 1},
-  empty: {flexGrow: 1, justifyContent: 'center'},
+
   footer: {marginTop: spacing.small},
 });

@@ -18,7 +18,7 @@ import {useDeleteContacts} from './useDeleteContacts';
 export function ContactDetailScreen({navigation, route}) {
   const {contactId} = route.params;
   const {t} = useTranslation();
-  const safeDispatch = useSafeDispatch();
+  const dispatchSafely = useSafeDispatch();
   const deleteWithUndo = useDeleteContacts();
   const contact = useSelector(state => selectOpenContact(state, contactId));
   const [isGone, setIsGone] = useState(false);
@@ -26,12 +26,12 @@ export function ContactDetailScreen({navigation, route}) {
   // The store holds one open contact, so it is loaded again after another detail screen closes.
   useEffect(() => {
     async function loadContact() {
-      const {isOk, value} = await safeDispatch(openContact(contactId));
+      const {isOk, value} = await dispatchSafely(openContact(contactId));
       setIsGone(!isOk || Boolean(value.error));
     }
     loadContact();
     return navigation.addListener('focus', loadContact);
-  }, [contactId, navigation, safeDispatch]);
+  }, [contactId, navigation, dispatchSafely]);
 
   useEffect(() => {
     if (isGone) {

@@ -6,19 +6,22 @@ import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
 import {SelectionMark} from '../../components/SelectionMark';
 import {SwipeableRow} from '../../components/SwipeableRow';
+import {useTheme} from '../../components/ThemeProvider';
 import {selectNowMs} from '../../redux/time/timeSlice';
 import {formatDate} from '../shared/formatDate';
+import {formatName} from '../shared/formatName';
 import {useDeleteContacts} from './useDeleteContacts';
 
 /** `isSelected` is a boolean during multi-select, and undefined otherwise. */
 function ContactRowContent({contact, suffix, isSelected, onToggleSelection}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {isLargeText} = useTheme();
   const deleteWithUndo = useDeleteContacts();
   // Only the year matters, so the row does not subscribe to the clock.
   const nowMs = selectNowMs(useStore().getState());
   const {username, thumb} = contact.card;
-  const title = suffix ? t('lists.namesake', {username, suffix}) : username;
+  const title = formatName(username, suffix, t);
   const detail =
     contact.note ||
     t('contacts.metOn', {date: formatDate(contact.metAt, nowMs, t)});
@@ -50,10 +53,15 @@ function ContactRowContent({contact, suffix, isSelected, onToggleSelection}) {
     <SwipeableRow
       leading={<Avatar username={username} thumb={thumb} />}
       title={title}
+      isTitleTruncated
       onLongPress={toggleSelection}
       {...(isSelected === undefined ? browsingProps : selectionProps)}
     >
-      <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
+      <AppText
+        variant="secondary"
+        color="textSecondary"
+        numberOfLines={isLargeText ? 2 : 1}
+      >
         {detail}
       </AppText>
     </SwipeableRow>

@@ -1,52 +1,32 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useCallback, useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {GroupedRow} from '../../components/GroupedRow';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
-import {useTheme} from '../../components/ThemeProvider';
-import {useBackButton} from '../../components/useBackButton';
 import {getNamesakeSuffixes} from '../../domain/person';
-import {
-  loadContacts,
-  loadMoreContacts,
-} from '../../redux/contacts/contactThunks';
 import {
   selectContactCount,
   selectContactList,
 } from '../../redux/contacts/contactsSlice';
-import {triggerHaptic} from '../../redux/device/deviceThunks';
+import {
+  loadContacts,
+  loadMoreContacts,
+} from '../../redux/contacts/contactThunks';
 import {PagedList} from '../shared/PagedList';
-import {ScrollableEmptyState} from '../shared/ScrollableEmptyState';
 import {ContactRow} from './ContactRow';
 import {SelectionHeader} from './SelectionHeader';
+import {useContactSelection} from './useContactSelection';
 
 export function ContactsScreen({navigation}) {
   const {t} = useTranslation();
-  const {isLargeText} = useTheme();
-  const dispatch = useDispatch();
+
   const list = useSelector(selectContactList);
   const contactCount = useSelector(selectContactCount);
   const suffixes = useMemo(() => getNamesakeSuffixes(list.items), [list.items]);
-  // Null outside multi-select.
-  const [selectedIds, setSelectedIds] = useState(null);
-  const isSelecting = selectedIds !== null;
-  const endSelection = () => setSelectedIds(null);
-  useBackButton(useIsFocused() && isSelecting, endSelection);
-
-  const toggleSelection = useCallback(
-    contactId => {
-      dispatch(triggerHaptic('selection'));
-      setSelectedIds(ids =>
-        ids?.includes(contactId)
-          ? ids.filter(id => id !== contactId)
-          : [...(ids ?? []), contactId],
-      );
-    },
-    [dispatch],
-  );
+  const {selectedIds, startSelection, toggleSelection, endSelection} =
+    useContactSelection(list.items);
 
   function renderContact({item: contact, index}) {
     return (
@@ -65,10 +45,8 @@ export function ContactsScreen({navigation}) {
   }
 
   const subtitle =
-    contactCount > 0 && !isLargeText
-      ? t('contacts.count', {count: contactCount})
-      : null;
-  const header = isSelecting ? (
+    contactCount > 0 ? t('contacts.count', {count: contactCount}) : null;
+  const header = selectedIds ? (
     <SelectionHeader
       selectedIds={selectedIds}
       subtitle={subtitle}
@@ -81,10 +59,10 @@ export function ContactsScreen({navigation}) {
       actions={
         contactCount > 0 && (
           <IconButton
-            icon="checkbox-multiple-marked-circle-outline"
+            icon="checkbox-marked-circle-outline"
             label={t('contacts.select')}
             variant="header"
-            onPress={() => setSelectedIds([])}
+            onPress={startSelection}
           />
         )
       }
@@ -101,15 +79,13 @@ export function ContactsScreen({navigation}) {
         renderItem={renderContact}
         searchLabel={t('contacts.search')}
         noResultMessage={t('contacts.noResult')}
-        emptyState={
-          <ScrollableEmptyState
-            icon="account-multiple-outline"
-            title={t('contacts.empty.title')}
-            message={t('contacts.empty.message')}
-            actionLabel={t('contacts.empty.action')}
-            onAction={() => navigation.navigate('Radar')}
-          />
-        }
+        emptyState={{
+          icon: 'account-multiple-outline',
+          title: t('contacts.empty.title'),
+          message: t('contacts.empty.message'),
+          actionLabel: t('contacts.empty.action'),
+          onAction: () => navigation.navigate('Radar'),
+        }}
       />
     </Screen>
   );

@@ -3,14 +3,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Card} from '../../components/Card';
-import {Dialog} from '../../components/Dialog';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {Section} from '../../components/Section';
 import {Spinner} from '../../components/Spinner';
 import {removeContactPosition} from '../../redux/contacts/contactThunks';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {DestructiveActionDialog} from '../shared/DestructiveActionDialog';
 import {PositionCard} from './PositionCard';
 
 export function MeetingPosition({contact}) {
@@ -79,13 +78,8 @@ function MissingPositionRow({contact, removeButton}) {
 
 function RemovePositionButton({contactId}) {
   const {t} = useTranslation();
-  const safeDispatch = useSafeDispatch();
-  const [isConfirming, setIsConfirming] = useState(false);
 
-  function handleConfirm() {
-    setIsConfirming(false);
-    safeDispatch(removeContactPosition(contactId));
-  }
+  const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
@@ -95,14 +89,13 @@ function RemovePositionButton({contactId}) {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <Dialog
+        <DestructiveActionDialog
           icon="map-marker-remove-outline"
           title={t('contacts.position.remove.title')}
           message={t('contacts.position.remove.message')}
           confirmLabel={t('contacts.position.remove.action')}
-          isDestructive
-          onConfirm={handleConfirm}
-          onCancel={() => setIsConfirming(false)}
+          createThunk={() => removeContactPosition(contactId)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>

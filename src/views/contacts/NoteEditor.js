@@ -7,14 +7,14 @@ import {useSnackbar} from '../../components/SnackbarProvider';
 import {TextField} from '../../components/TextField';
 import {MAX_NOTE_LENGTH} from '../../domain/limits';
 import {saveContactNote} from '../../redux/contacts/contactThunks';
-import {DiscardDialog} from '../profileEditor/DiscardDialog';
+import {DiscardDialog} from '../shared/DiscardDialog';
 import {useSafeDispatch} from '../shared/useSafeDispatch';
 
 /** Edits the note of `contact`. Leaving the screen saves it, and asks only if that fails. */
 export function NoteEditor({contact}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const safeDispatch = useSafeDispatch();
+  const dispatchSafely = useSafeDispatch();
   const showSnackbar = useSnackbar();
   // Null while the field shows the stored note.
   const [draft, setDraft] = useState(null);
@@ -24,7 +24,7 @@ export function NoteEditor({contact}) {
 
   /** Resolves whether the draft may be let go: it was stored, or the contact no longer exists. */
   async function saveDraft() {
-    const {isOk, value} = await safeDispatch(
+    const {isOk, value} = await dispatchSafely(
       saveContactNote(contact.id, draft),
     );
     setIsTooLong(value?.error === 'too_long');

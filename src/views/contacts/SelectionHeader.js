@@ -1,12 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
+import {useAnnouncement} from '../../components/useAnnouncement';
 import {ShareButton} from './ShareButton';
 import {useDeleteContacts} from './useDeleteContacts';
 
 export function SelectionHeader({selectedIds, subtitle, onClose}) {
   const {t} = useTranslation();
   const deleteWithUndo = useDeleteContacts();
+  const title = t('contacts.selectedCount', {count: selectedIds.length});
+  useAnnouncement(title);
 
   async function handleDelete() {
     if (await deleteWithUndo(selectedIds)) {
@@ -16,7 +19,7 @@ export function SelectionHeader({selectedIds, subtitle, onClose}) {
 
   return (
     <Header
-      title={t('contacts.selectedCount', {count: selectedIds.length})}
+      title={title}
       subtitle={subtitle}
       onClose={onClose}
       actions={

@@ -6,14 +6,14 @@ import {useSafeDispatch} from '../shared/useSafeDispatch';
 /** A header button that shares `contactIds` as vCards. */
 export function ShareButton({contactIds}) {
   const {t} = useTranslation();
-  const safeDispatch = useSafeDispatch();
+  const dispatchSafely = useSafeDispatch();
 
   return (
     <IconButton
       icon="share-variant"
       label={t('contacts.share')}
       variant="header"
-      onPress={() => safeDispatch(shareContacts(contactIds))}
+      onPress={() => dispatchSafely(shareContacts(contactIds))}
     />
   );
 }

@@ -10,12 +10,12 @@ import {useSafeDispatch} from '../shared/useSafeDispatch';
 /** Returns a function that deletes `contactIds`, offers Undo, and resolves whether it succeeded. */
 export function useDeleteContacts() {
   const {t} = useTranslation();
-  const safeDispatch = useSafeDispatch();
+  const dispatchSafely = useSafeDispatch();
   const showSnackbar = useSnackbar();
 
   return useCallback(
     async contactIds => {
-      const {isOk, value} = await safeDispatch(deleteContacts(contactIds));
+      const {isOk, value} = await dispatchSafely(deleteContacts(contactIds));
       if (isOk && value.contacts.length > 0) {
         const {contacts} = value;
         showSnackbar({
@@ -24,11 +24,11 @@ export function useDeleteContacts() {
             username: contacts[0].card.username,
           }),
           actionLabel: t('contacts.undo'),
-          onAction: () => safeDispatch(restoreContacts(contacts)),
+          onAction: () => dispatchSafely(restoreContacts(contacts)),
         });
       }
       return isOk;
     },
-    [safeDispatch, showSnackbar, t],
+    [dispatchSafely, showSnackbar, t],
   );
 }

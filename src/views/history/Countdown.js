@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
 import {AppText} from '../../components/AppText';
+import {LabeledPart} from '../../components/LabeledPart';
 import {useTheme} from '../../components/ThemeProvider';
 import {ENCOUNTER_LIFETIME_MS, MINUTE_MS} from '../../domain/limits';
 
@@ -16,17 +17,19 @@ const RING = {
   fill: 'none',
 };
 
-export function splitMinutes(minuteCount) {
-  return {hours: Math.floor(minuteCount / 60), minutes: minuteCount % 60};
-}
-
 /** The time left until an encounter is deleted, as text and as a ring that empties. */
 export function Countdown({remainingMinutes}) {
   const {t} = useTranslation();
-  const {hours, minutes} = splitMinutes(remainingMinutes);
+  const hours = Math.floor(remainingMinutes / 60);
+  const minutes = remainingMinutes % 60;
+  // The label has one unit, because a screen reader repeats a focused name whenever it changes.
+  const label =
+    hours > 0
+      ? t('history.countdown.hoursLabel', {count: hours})
+      : t('history.countdown.minutesLabel', {count: minutes});
 
   return (
-    <View style={styles.countdown}>
+    <LabeledPart label={label}>
       <AppText variant="secondary" color="textSecondary">
         {hours > 0
           ? t('history.countdown.hours', {
@@ -38,7 +41,7 @@ export function Countdown({remainingMinutes}) {
       <CountdownRing
         ratio={(remainingMinutes * MINUTE_MS) / ENCOUNTER_LIFETIME_MS}
       />
-    </View>
+    </LabeledPart>
   );
 }
 
@@ -60,7 +63,6 @@ export function CountdownRing({ratio}) {
 }
 
 const styles = StyleSheet.create({
-  countdown: {flexDirection: 'row', alignItems: 'center', gap: 6},
   // An SVG circle starts at three o'clock.
   ring: {transform: [{rotate: '-90deg'}]},
 });

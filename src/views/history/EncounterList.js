@@ -19,7 +19,6 @@ import {loadHistory, loadMoreHistory} from '../../redux/history/historyThunks';
 import {selectNowMs} from '../../redux/time/timeSlice';
 import {formatDay} from '../shared/formatDate';
 import {PagedList} from '../shared/PagedList';
-import {ScrollableEmptyState} from '../shared/ScrollableEmptyState';
 import {EncounterRow} from './EncounterRow';
 
 /** Holds the list while History is the selected tab, also under Peer Detail, and releases it after. */
@@ -99,15 +98,13 @@ export function EncounterList() {
         renderItem={renderEncounter}
         searchLabel={t('history.search')}
         noResultMessage={t('history.noResult')}
-        emptyState={
-          <ScrollableEmptyState
-            icon="history"
-            title={t('history.empty.title')}
-            message={t('history.empty.message')}
-            actionLabel={t('history.empty.action')}
-            onAction={() => navigation.navigate('Radar')}
-          />
-        }
+        emptyState={{
+          icon: 'history',
+          title: t('history.empty.title'),
+          message: t('history.empty.message'),
+          actionLabel: t('history.empty.action'),
+          onAction: () => navigation.navigate('Radar'),
+        }}
       />
     </>
   );

@@ -15,22 +15,29 @@ import {selectOwnInterests} from '../../redux/radar/peerSelectors';
 import {selectPeer} from '../../redux/radar/radarSlice';
 import {selectNowMs} from '../../redux/time/timeSlice';
 import {formatTime} from '../shared/formatDate';
+import {formatName} from '../shared/formatName';
 import {useSafeDispatch} from '../shared/useSafeDispatch';
-import {Countdown, splitMinutes} from './Countdown';
+import {Countdown} from './Countdown';
 
 function useEncounterActions(encounter, isSaved) {
   const {t} = useTranslation();
-  const safeDispatch = useSafeDispatch();
+  const dispatchSafely = useSafeDispatch();
   const showSnackbar = useSnackbar();
+  const {username} = encounter.card;
 
   async function handleSave() {
-    const {value} = await safeDispatch(
+    const {value} = await dispatchSafely(
       saveContact(encounter.peerId, {isFromHistory: true}),
     );
     if (value?.contactId) {
-      showSnackbar({
-        message: t('history.savedMessage', {username: encounter.card.username}),
-      });
+      showSnackbar({message: t('history.savedMessage', {username})});
+    }
+  }
+
+  async function handleDelete() {
+    const {isOk} = await dispatchSafely(deleteEncounter(encounter));
+    if (isOk) {
+      showSnackbar({message: t('history.deletedMessage', {username})});
     }
   }
 
@@ -46,7 +53,7 @@ function useEncounterActions(encounter, isSaved) {
     label: t('common.delete'),
     icon: 'delete-outline',
     variant: 'danger',
-    onPress: () => safeDispatch(deleteEncounter(encounter)),
+    onPress: handleDelete,
   };
   return isSaved ? [deleteAction] : [saveAction, deleteAction];
 }
@@ -71,26 +78,19 @@ function EncounterRowContent({encounter, suffix}) {
   );
   const swipeActions = useEncounterActions(encounter, isSaved);
 
-  const title = suffix
-    ? t('lists.namesake', {username: card.username, suffix})
-    : card.username;
   const details = [
     isNearby ? t('history.nearbyNow') : formatTime(encounter.firstSeenAt, t),
     isSaved
       ? t('history.saved')
       : sharedCount > 0 && t('history.inCommon', {count: sharedCount}),
   ].filter(Boolean);
-  const countdownLabel = t(
-    'history.countdown.label',
-    splitMinutes(remainingMinutes),
-  );
   const countdown = <Countdown remainingMinutes={remainingMinutes} />;
 
   return (
     <SwipeableRow
-      accessibilityHint={countdownLabel}
       leading={<Avatar username={card.username} thumb={card.thumb} />}
-      title={title}
+      title={formatName(card.username, suffix, t)}
+      isTitleTruncated
       subtitle={details.join(t('lists.separator'))}
       trailing={!isLargeText && countdown}
       swipeActions={swipeActions}

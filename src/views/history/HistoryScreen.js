@@ -2,7 +2,6 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
-import {useTheme} from '../../components/ThemeProvider';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
 import {ClearHistoryButton} from './ClearHistoryButton';
 import {EncounterList} from './EncounterList';
@@ -10,7 +9,7 @@ import {HistoryUpsell} from './HistoryUpsell';
 
 export function HistoryScreen() {
   const {t} = useTranslation();
-  const {isLargeText} = useTheme();
+
   const hasProAccess = useSelector(selectHasProAccess);
 
   if (!hasProAccess) {
@@ -26,7 +25,7 @@ export function HistoryScreen() {
       header={
         <Header
           title={t('history.title')}
-          subtitle={isLargeText ? null : t('history.subtitle')}
+          subtitle={t('history.subtitle')}
           actions={<ClearHistoryButton />}
         />
       }

@@ -34,7 +34,7 @@ export function HistoryUpsell() {
       <View style={styles.text}>
         <Button
           label={t('history.upsell.action')}
-          icon="star-four-points-outline"
+          icon={isLargeText ? undefined : 'star-four-points-outline'}
           onPress={() => navigation.navigate('Paywall')}
         />
         <AppText variant="secondary" color="textSecondary" isCentered>

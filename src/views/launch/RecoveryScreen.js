@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
 import {BlockingMessage, GradientScreen} from '../../components/GradientScreen';
 import {deleteAllData, loadApp} from '../../redux/app/appThunks';
+import {DestructiveActionDialog} from '../shared/DestructiveActionDialog';
 import {useSafeDispatch} from '../shared/useSafeDispatch';
 
 /** Shown when the key or the database cannot be read. Nothing is erased without confirmation. */
@@ -35,14 +35,13 @@ export function RecoveryScreen() {
         message={t('launch.recovery.message')}
       />
       {isEraseOpen && (
-        <Dialog
+        <DestructiveActionDialog
           icon="delete-outline"
           title={t('launch.eraseDialog.title')}
           message={t('launch.eraseDialog.message')}
           confirmLabel={t('launch.eraseDialog.confirm')}
-          isDestructive
-          onConfirm={() => dispatchSafely(deleteAllData())}
-          onCancel={() => setIsEraseOpen(false)}
+          createThunk={deleteAllData}
+          onClose={() => setIsEraseOpen(false)}
         />
       )}
     </GradientScreen>

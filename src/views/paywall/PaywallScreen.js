@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {spacing} from '../../assets/theme';
 import {AppText} from '../../components/AppText';
@@ -17,10 +17,10 @@ import {
   purchaseProduct,
   restorePurchases,
 } from '../../redux/pro/proThunks';
-import {BillingNotice} from './BillingNotice';
+import {BillingNotice} from '../shared/BillingNotice';
+import {useBillingRequest} from '../shared/useBillingRequest';
 import {ProBenefits} from './ProBenefits';
 import {ProductPicker} from './ProductPicker';
-import {useBillingRequest} from './useBillingRequest';
 
 export function PaywallScreen({navigation}) {
   const {t} = useTranslation();
@@ -116,7 +116,14 @@ function ProOffer({onClose}) {
       footer={!isLargeText && buttons}
       scrollViewRef={scrollViewRef}
     >
-      {!products && !loadError && <Spinner style={styles.spinner} />}
+      {!products && !loadError && (
+        <View style={styles.loading}>
+          <Spinner aria-hidden />
+          <AppText variant="secondary" color="textSecondary" isCentered>
+            {t('paywall.loading')}
+          </AppText>
+        </View>
+      )}
       {products && (
         <ProductPicker
           products={products}
@@ -135,4 +142,6 @@ function ProOffer({onClose}) {
   );
 }
 
-const styles = StyleSheet.create({spinner: {padding: spacing.huge}});
+const styles = StyleSheet.create({
+  loading: {gap: spacing.compact, paddingVertical: spacing.large},
+});

@@ -22,7 +22,7 @@ export function ProBenefits() {
 
   return (
     <Hero style={styles.hero}>
-      <View>
+      <View style={styles.heading}>
         <AppText role="heading" variant="title" color="onHeader">
           {t('paywall.title')}
         </AppText>
@@ -46,5 +46,6 @@ export function ProBenefits() {
 }
 
 const styles = StyleSheet.create({
-  hero: {gap: spacing.medium, paddingHorizontal: spacing.large},
+  heading: {marginBottom: spacing.tiny},
+  hero: {gap: spacing.compact, paddingHorizontal: spacing.large},
 });

@@ -41,7 +41,7 @@ function ProductOption({product, isSelected, onPress}) {
   return (
     <Touchable
       role="radio"
-      aria-label={`${name}, ${product.price} ${unit}`}
+      aria-label={t('paywall.product', {name, price: product.price, unit})}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.option, !isLargeText && styles.fill, surfaceStyle]}

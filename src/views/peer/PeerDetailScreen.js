@@ -16,14 +16,14 @@ import {findBlock} from '../../domain/block';
 import {getSharedInterests, isKnownInterest} from '../../domain/interests';
 import {selectBlocks} from '../../redux/blocks/blocksSlice';
 import {selectOwnInterests} from '../../redux/radar/peerSelectors';
-import {BuzzButton} from '../buzz/BuzzButton';
-import {BuzzSheet} from '../buzz/BuzzSheet';
-import {PeerBuzzes} from '../buzz/PeerBuzzes';
-import {useBuzzComposer} from '../buzz/useBuzzComposer';
+import {BlockDialog} from '../shared/BlockDialog';
 import {FieldList} from '../shared/FieldList';
-import {BlockDialog} from './BlockDialog';
+import {BuzzButton} from './BuzzButton';
+import {BuzzSheet} from './BuzzSheet';
+import {PeerBuzzes} from './PeerBuzzes';
 import {PeerHero} from './PeerHero';
 import {SaveContactButton} from './SaveContactButton';
+import {useBuzzComposer} from './useBuzzComposer';
 import {usePersonSnapshot} from './usePersonSnapshot';
 
 /** Route params: `peerId`, and `isFromHistory` to save the encounter's time and position. */
@@ -62,7 +62,7 @@ export function PeerDetailScreen({navigation, route}) {
           icon="account-question-outline"
           title={t('peer.missing.title')}
           message={t('peer.missing.message')}
-          style={styles.centered}
+          isCentered
         />
       )}
     </Screen>

@@ -9,8 +9,9 @@ import {useTheme} from '../../components/ThemeProvider';
 import {selectPeerRow} from '../../redux/radar/peerSelectors';
 import {selectIsRadarRunning} from '../../redux/radar/radarStatusSelectors';
 import {selectNowMs} from '../../redux/time/timeSlice';
-import {formatAge} from './formatAge';
-import {SignalBars} from './SignalBars';
+import {formatAge} from '../shared/formatDate';
+import {formatName} from '../shared/formatName';
+import {SignalBars} from '../shared/SignalBars';
 
 function formatPresence({row, ageMs, isRadarRunning}, t) {
   if (!row) {
@@ -50,12 +51,7 @@ export function PeerHero({person}) {
         isCentered
         style={styles.username}
       >
-        {card.username}
-        {row?.suffix && (
-          <AppText color="onHeader">
-            {` ${t('peer.suffix', {suffix: row.suffix})}`}
-          </AppText>
-        )}
+        {formatName(card.username, row?.suffix, t)}
       </AppText>
       <View style={styles.presence}>
         {row && !isLargeText && <SignalBars band={row.band} color="onHeader" />}

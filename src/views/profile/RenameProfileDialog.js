@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../components/Dialog';
 import {renameProfile} from '../../redux/profiles/profileThunks';
-import {ProfileNameField} from '../profileEditor/ProfileNameField';
+import {ProfileNameField} from '../shared/ProfileNameField';
 import {useSafeDispatch} from '../shared/useSafeDispatch';
 
 export function RenameProfileDialog({profile, onClose}) {

@@ -4,9 +4,9 @@ import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
 import {TextField} from '../../components/TextField';
-import {MAX_OTHER_FIELD_LENGTH} from '../../domain/limits';
 import {normalizeFieldValue} from '../../domain/fieldValue';
-import {DiscardDialog} from './DiscardDialog';
+import {MAX_OTHER_FIELD_LENGTH} from '../../domain/limits';
+import {DiscardDialog} from '../shared/DiscardDialog';
 
 const VERBATIM_INPUT = {
   autoCapitalize: 'none',

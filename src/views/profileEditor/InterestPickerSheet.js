@@ -47,7 +47,7 @@ export function InterestPickerSheet({selectedIds, onToggle, onClose}) {
     >
       <SearchField
         label={t('profileEditor.interests.search')}
-        placeholder={t('profileEditor.interests.searchPlaceholder')}
+
         value={query}
         onChangeText={setQuery}
       />

@@ -7,11 +7,11 @@ import {Screen} from '../../components/Screen';
 import {TextField} from '../../components/TextField';
 import {useTheme} from '../../components/ThemeProvider';
 import {MAX_USERNAME_LENGTH, MIN_USERNAME_LENGTH} from '../../domain/limits';
+import {ProfileNameField} from '../shared/ProfileNameField';
 import {FieldSection} from './FieldSection';
 import {InterestSection} from './InterestSection';
 import {PhotoButton} from './PhotoButton';
 import {PhotoErrorNotice} from './PhotoErrorNotice';
-import {ProfileNameField} from './ProfileNameField';
 import {usePhotoPicker} from './usePhotoPicker';
 
 /** The screen body of setup and edit. `form` comes from `useProfileDraft`; `onSaved` receives the profile's ID. */

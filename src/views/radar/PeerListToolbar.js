@@ -6,7 +6,6 @@ import {AppText} from '../../components/AppText';
 import {Chip, ChipRow} from '../../components/Chip';
 import {IconButton} from '../../components/IconButton';
 import {SearchField} from '../../components/SearchField';
-import {MAX_SEARCH_LENGTH} from '../../domain/limits';
 import {selectNearbyPeerIds} from '../../redux/radar/peerSelectors';
 import {
   radarOrderChanged,
@@ -58,7 +57,7 @@ export function PeerListToolbar({
         )}
         <IconButton
           icon={isSearchOpen ? 'close' : 'magnify'}
-          label={t(isSearchOpen ? 'radar.search.close' : 'radar.search.open')}
+          label={t(isSearchOpen ? 'radar.search.close' : 'common.search')}
           variant="muted"
           onPress={isSearchOpen ? onCloseSearch : onOpenSearch}
         />
@@ -68,7 +67,7 @@ export function PeerListToolbar({
           label={t('radar.search.label')}
           placeholder={t('radar.search.placeholder')}
           value={query}
-          maxLength={MAX_SEARCH_LENGTH}
+
           autoFocus
           onChangeText={text => dispatch(radarQueryChanged(text))}
         />

@@ -5,27 +5,17 @@ import {FIELD_ICONS} from '../../assets/fieldIcons';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {InterestPills} from '../../components/InterestPills';
+import {LabeledPart} from '../../components/LabeledPart';
 import {useTheme} from '../../components/ThemeProvider';
 import {getSharedInterests} from '../../domain/interests';
 import {selectOwnInterests} from '../../redux/radar/peerSelectors';
-import {SignalBars} from '../peer/SignalBars';
+import {SignalBars} from '../shared/SignalBars';
 
 const MAX_INTEREST_COUNT = 2;
 const MAX_FIELD_ICON_COUNT = 3;
 
-/** A part of a row that a screen reader reads as `label`, within the row's one focus stop. */
-function LabeledPart({label, style, children}) {
-  // A view with only a label would be flattened away on the phone.
-  return (
-    <View
-      role="img"
-      aria-label={label}
-      collapsable={false}
-      style={[styles.part, style]}
-    >
-      {children}
-    </View>
-  );
+function useIconSize() {
+  return useTheme().isLargeText ? 28 : 18;
 }
 
 function joinNames(ids, keyPrefix, t) {
@@ -35,9 +25,10 @@ function joinNames(ids, keyPrefix, t) {
 export function PeerName({username, suffix, isSaved}) {
   const {t} = useTranslation();
   const {isLargeText} = useTheme();
+  const iconSize = useIconSize();
 
   return (
-    <View style={[styles.part, styles.shrink, isLargeText && styles.wrap]}>
+    <View style={[styles.name, styles.shrink, isLargeText && styles.wrap]}>
       <AppText
         variant="bodyStrong"
         numberOfLines={isLargeText ? undefined : 1}
@@ -52,7 +43,7 @@ export function PeerName({username, suffix, isSaved}) {
       )}
       {isSaved && (
         <LabeledPart label={t('radar.row.saved')}>
-          <Icon name="account-check" size={18} color="success" />
+          <Icon name="account-check" size={iconSize} color="success" />
         </LabeledPart>
       )}
     </View>
@@ -110,6 +101,7 @@ export function PeerInterests({interestIds}) {
 
 export function PeerLinks({fields}) {
   const {t} = useTranslation();
+  const iconSize = useIconSize();
   const types = [...new Set(fields.map(field => field.type))];
 
   if (types.length === 0) {
@@ -119,14 +111,14 @@ export function PeerLinks({fields}) {
   return (
     <LabeledPart label={t('radar.row.links', {names})}>
       {types.slice(0, MAX_FIELD_ICON_COUNT).map(type => (
-        <Icon key={type} name={FIELD_ICONS[type]} size={18} />
+        <Icon key={type} name={FIELD_ICONS[type]} size={iconSize} />
       ))}
     </LabeledPart>
   );
 }
 
 const styles = StyleSheet.create({
-  part: {flexDirection: 'row', alignItems: 'center', gap: 5},
+  name: {flexDirection: 'row', alignItems: 'center', gap: 5},
   shrink: {flexShrink: 1},
   wrap: {flexWrap: 'wrap', rowGap: 0},
 });

@@ -1,14 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
-import {BottomSheet} from '../../components/BottomSheet';
-import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
 import {IconButton} from '../../components/IconButton';
-import {ListRow} from '../../components/ListRow';
-import {SelectionMark} from '../../components/SelectionMark';
 import {useTheme} from '../../components/ThemeProvider';
 import {countCodePoints} from '../../domain/text';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
@@ -16,15 +11,19 @@ import {
   selectActiveProfile,
   selectProfiles,
 } from '../../redux/profiles/profilesSlice';
+import {ChoiceSheet} from '../shared/ChoiceSheet';
 import {useProfileSwitch} from '../shared/useProfileSwitch';
 
 /** Longest profile name that fits beside the title on a narrow phone. */
 const MAX_CHIP_NAME_LENGTH = 12;
 
-/** Names the active profile and offers the others. Renders nothing when there is no choice. */
+/**
+ * Names the active profile. A press switches to the other one of two, or offers a choice among more.
+ * Renders nothing when there is no choice.
+ */
 export function ProfileMenu() {
   const {t} = useTranslation();
-  const switchToProfile = useProfileSwitch();
+  const activateProfile = useProfileSwitch();
   const {isLargeText} = useTheme();
   const hasProAccess = useSelector(selectHasProAccess);
   const profiles = useSelector(selectProfiles);
@@ -35,14 +34,22 @@ export function ProfileMenu() {
     return null;
   }
 
-  function chooseProfile(profileId) {
-    setIsOpen(false);
-    switchToProfile(profileId);
-  }
-
-  const label = t('radar.profiles.open', {name: activeProfile.name});
-  const isCompact =
-    isLargeText || countCodePoints(activeProfile.name) > MAX_CHIP_NAME_LENGTH;
+  const {id: activeId, name} = activeProfile;
+  const otherProfile = profiles.find(({id}) => id !== activeId);
+  const {label, onPress} =
+    profiles.length === 2
+      ? {
+          label: t('radar.profiles.toggle', {
+            name,
+            otherName: otherProfile.name,
+          }),
+          onPress: () => activateProfile(otherProfile.id),
+        }
+      : {
+          label: t('radar.profiles.open', {name}),
+          onPress: () => setIsOpen(true),
+        };
+  const isCompact = isLargeText || countCodePoints(name) > MAX_CHIP_NAME_LENGTH;
 
   return (
     <>
@@ -51,57 +58,36 @@ export function ProfileMenu() {
           icon="account-switch"
           label={label}
           variant="headerChip"
-          onPress={() => setIsOpen(true)}
+          onPress={onPress}
         />
       ) : (
         <Chip
-          label={activeProfile.name}
+          label={name}
           aria-label={label}
           trailingIcon="chevron-down"
           variant="headerChip"
-          onPress={() => setIsOpen(true)}
+          onPress={onPress}
         />
       )}
       {isOpen && (
-        <BottomSheet
+        <ChoiceSheet
           title={t('radar.profiles.title')}
+          message={t('radar.profiles.message')}
+          options={profiles.map(buildOption)}
+          selectedValue={activeId}
+          onChange={activateProfile}
           onClose={() => setIsOpen(false)}
-        >
-          <AppText color="textSecondary">{t('radar.profiles.message')}</AppText>
-          <Card role="radiogroup" aria-label={t('radar.profiles.title')}>
-            {profiles.map(profile => (
-              <ProfileOption
-                key={profile.id}
-                profile={profile}
-                isActive={profile.id === activeProfile.id}
-                onPress={() => chooseProfile(profile.id)}
-              />
-            ))}
-          </Card>
-        </BottomSheet>
+        />
       )}
     </>
   );
 }
 
-function ProfileOption({profile, isActive, onPress}) {
-  const {isLargeText} = useTheme();
-
-  return (
-    <ListRow
-      role="radio"
-      aria-label={profile.name}
-      aria-checked={isActive}
-      accessibilityHint={profile.username}
-      leading={
-        !isLargeText && (
-          <Avatar username={profile.username} thumb={profile.photoThumb} />
-        )
-      }
-      title={profile.name}
-      subtitle={profile.username}
-      trailing={<SelectionMark isSelected={isActive} />}
-      onPress={onPress}
-    />
-  );
+function buildOption({id, name, username, photoThumb}) {
+  return {
+    value: id,
+    title: name,
+    subtitle: username,
+    leading: <Avatar username={username} thumb={photoThumb} />,
+  };
 }

@@ -33,6 +33,7 @@ export function BlockedPeopleScreen({navigation}) {
           icon="shield-check-outline"
           title={t('settings.blocked.empty.title')}
           message={t('settings.blocked.empty.message')}
+          isCentered
         />
       ) : (
         <>
@@ -52,7 +53,7 @@ export function BlockedPeopleScreen({navigation}) {
 
 function BlockRow({block}) {
   const {t} = useTranslation();
-  const safeDispatch = useSafeDispatch();
+  const dispatchSafely = useSafeDispatch();
   const showSnackbar = useSnackbar();
   const date = useSelector(state =>
     formatDate(block.at, selectNowMs(state), t),
@@ -60,7 +61,7 @@ function BlockRow({block}) {
   const username = block.displayName;
 
   async function handleUnblock() {
-    const {isOk} = await safeDispatch(unblockPerson(block.peerId));
+    const {isOk} = await dispatchSafely(unblockPerson(block.peerId));
     if (isOk) {
       showSnackbar({message: t('settings.blocked.unblocked', {username})});
     }

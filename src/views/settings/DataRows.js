@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {Dialog} from '../../components/Dialog';
 import {ListRow} from '../../components/ListRow';
 import {selectIsAgeVerified} from '../../redux/account/accountSlice';
 import {withdrawAgeCheck} from '../../redux/account/accountThunks';
 import {deleteAllData} from '../../redux/app/appThunks';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
-import {NavigationRow} from './NavigationRow';
+import {DestructiveActionDialog} from '../shared/DestructiveActionDialog';
+import {NavigationRow} from '../shared/NavigationRow';
 
 export function AgeCheckRow() {
   const {t} = useTranslation();
@@ -58,23 +57,16 @@ export function DeleteAllDataRow() {
 }
 
 function ConfirmedActionRow({dialog, createThunk, ...rowProps}) {
-  const safeDispatch = useSafeDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleConfirm() {
-    setIsConfirming(false);
-    safeDispatch(createThunk());
-  }
 
   return (
     <>
       <ListRow onPress={() => setIsConfirming(true)} {...rowProps} />
       {isConfirming && (
-        <Dialog
+        <DestructiveActionDialog
           icon={rowProps.icon}
-          isDestructive
-          onConfirm={handleConfirm}
-          onCancel={() => setIsConfirming(false)}
+          createThunk={createThunk}
+          onClose={() => setIsConfirming(false)}
           {...dialog}
         />
       )}

@@ -14,18 +14,18 @@ import {setBuzzAudience} from '../../redux/account/accountThunks';
 import {selectAppVersion} from '../../redux/device/deviceSlice';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
 import {setAutoOffHours} from '../../redux/radar/radarThunks';
+import {BackgroundRadarRow} from '../shared/BackgroundRadarRow';
+import {NavigationRow} from '../shared/NavigationRow';
+import {SubscriptionRow} from '../shared/SubscriptionRow';
 import {useSafeDispatch} from '../shared/useSafeDispatch';
-import {BackgroundRadarRow} from './BackgroundRadarRow';
 import {ChoiceRow} from './ChoiceRow';
 import {AgeCheckRow, DeleteAllDataRow} from './DataRows';
-import {NavigationRow} from './NavigationRow';
-import {SubscriptionRow} from './SubscriptionRow';
 
 const BUZZ_AUDIENCES = ['everyone', 'contacts', 'nobody'];
 
 export function SettingsScreen({navigation}) {
   const {t} = useTranslation();
-  const safeDispatch = useSafeDispatch();
+  const dispatchSafely = useSafeDispatch();
   const hasProAccess = useSelector(selectHasProAccess);
   const autoOffHours = useSelector(selectAutoOffHours);
   const buzzAudience = useSelector(selectBuzzAudience);
@@ -34,32 +34,33 @@ export function SettingsScreen({navigation}) {
   const autoOffOptions = [
     ...BACKGROUND_AUTO_OFF_HOURS.map(count => ({
       value: count,
-      label: t('settings.autoOff.hours', {count}),
+      title: t('settings.autoOff.hours', {count}),
     })),
-    {value: null, label: t('settings.autoOff.never')},
+    {value: null, title: t('settings.autoOff.never')},
   ];
   const audienceOptions = BUZZ_AUDIENCES.map(value => ({
     value,
-    label: t(`settings.buzzAudience.${value}`),
+    title: t(`settings.buzzAudience.${value}`),
   }));
 
   return (
     <Screen
       header={<Header title={t('settings.title')} onBack={navigation.goBack} />}
     >
-      <Section title={t('settings.sections.radar')}>
+      <Section title={t('settings.sections.pro')}>
         <Card>
+          <SubscriptionRow />
           <BackgroundRadarRow />
           {hasProAccess && (
             <ChoiceRow
               icon="timer-outline"
               title={t('settings.autoOff.title')}
+              message={t('settings.autoOff.message')}
               options={autoOffOptions}
-              value={autoOffHours}
-              onChange={value => safeDispatch(setAutoOffHours(value))}
+              selectedValue={autoOffHours}
+              onChange={value => dispatchSafely(setAutoOffHours(value))}
             />
           )}
-          <SubscriptionRow />
         </Card>
       </Section>
       <Section title={t('settings.sections.safety')}>
@@ -67,9 +68,10 @@ export function SettingsScreen({navigation}) {
           <ChoiceRow
             icon="hand-wave-outline"
             title={t('settings.buzzAudience.title')}
+            message={t('settings.buzzAudience.message')}
             options={audienceOptions}
-            value={buzzAudience}
-            onChange={value => safeDispatch(setBuzzAudience(value))}
+            selectedValue={buzzAudience}
+            onChange={value => dispatchSafely(setBuzzAudience(value))}
           />
           <NavigationRow
             icon="cancel"

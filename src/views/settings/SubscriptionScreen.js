@@ -12,9 +12,9 @@ import {
   openSubscriptionManagement,
   restorePurchases,
 } from '../../redux/pro/proThunks';
-import {BillingNotice} from '../paywall/BillingNotice';
-import {useBillingRequest} from '../paywall/useBillingRequest';
-import {useProExpiryText} from './SubscriptionRow';
+import {BillingNotice} from '../shared/BillingNotice';
+import {useProExpiryText} from '../shared/SubscriptionRow';
+import {useBillingRequest} from '../shared/useBillingRequest';
 
 export function SubscriptionScreen({navigation}) {
   const {t} = useTranslation();

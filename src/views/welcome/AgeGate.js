@@ -1,9 +1,11 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
 import {BlockingMessage, GradientScreen} from '../../components/GradientScreen';
 import {Notice} from '../../components/Notice';
 import {verifyAge} from '../../redux/account/accountThunks';
+import {selectIsOnline} from '../../redux/device/deviceSlice';
 import {useSafeDispatch} from '../shared/useSafeDispatch';
 
 const NOTICE_ICONS = {offline: 'cloud-off-outline', timeout: 'timer-sand'};
@@ -34,6 +36,7 @@ function getOutcome({status, reason}) {
 export function AgeGate({children, footnote, exitButton, onPass}) {
   const {t} = useTranslation();
   const dispatchSafely = useSafeDispatch();
+  const isOnline = useSelector(selectIsOnline);
   const [isVerifying, setIsVerifying] = useState(false);
   const [{notice, block}, setOutcome] = useState({});
 
@@ -78,16 +81,17 @@ export function AgeGate({children, footnote, exitButton, onPass}) {
     );
   }
 
+  const shownNotice = isOnline ? notice : 'offline';
   const idleLabel = notice ? t('common.retry') : t('welcome.verify');
   return (
     <GradientScreen
       footer={
         <>
-          {notice && (
+          {shownNotice && (
             <Notice
-              icon={NOTICE_ICONS[notice]}
+              icon={NOTICE_ICONS[shownNotice]}
               tone="header"
-              title={t(`welcome.notices.${notice}`)}
+              title={t(`welcome.notices.${shownNotice}`)}
             />
           )}
           <Button
@@ -97,7 +101,7 @@ export function AgeGate({children, footnote, exitButton, onPass}) {
             isLoading={isVerifying}
             onPress={runAgeCheck}
           />
-          {!notice && footnote}
+          {!shownNotice && footnote}
           {exitButton}
         </>
       }

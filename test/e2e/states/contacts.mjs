@@ -74,7 +74,9 @@ export const states = {
     await openDetail(context);
     await context.page
       .getByLabel('Your note')
-      .fill('Ask about the night train.');
+      .fill(
+        'Ask about the night train to Vienna.\nSend the talk slides, and the name of that jazz bar near the station.',
+      );
   },
   'contact-map': async context => {
     await openDetail(context);
@@ -84,6 +86,6 @@ export const states = {
     await openDetail(context);
     await context.phone.control('connectivity.setOnline', false);
     await press(context.page, 'Show map');
-    await context.page.getByText('The map needs connection').waitFor();
+    await context.page.getByText('The map needs a connection').waitFor();
   },
 };

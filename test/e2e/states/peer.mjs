@@ -120,6 +120,13 @@ export const states = {
     await phone.receiveBuzz('june', 'Coffee?');
     await page.getByText('+1 more buzz').waitFor();
   },
+  'buzz-banner-over-sheet': async context => {
+    await openBuzzSheet(context);
+    await context.phone.receiveBuzz('mara_k', 'Hi from row 3!');
+    await context.page
+      .getByRole('button', {name: 'mara_k buzzed you'})
+      .waitFor();
+  },
   'buzz-unread': async ({page, phone}) => {
     await phone.start({people: 2, isRadarOn: true});
     await phone.receiveBuzz('theo_climbs', 'Hi from row 3!');

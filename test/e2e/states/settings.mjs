@@ -19,7 +19,7 @@ export const states = {
   'settings-free': context => openSettings(context),
   'settings-pro': context => openSettings(context, {isPro: true}),
   'settings-auto-off': context =>
-    openSettings(context, {isPro: true}, 'Turn off in the background'),
+    openSettings(context, {isPro: true}, 'Turn off automatically'),
   'settings-buzz-audience': context =>
     openSettings(context, {}, 'Who can buzz me'),
   'settings-subscription-free': context =>

@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 import {selectProExpiresAt} from '../../redux/account/accountSlice';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
 import {selectNowMs} from '../../redux/time/timeSlice';
-import {formatDate} from '../shared/formatDate';
+import {formatDate} from './formatDate';
 import {NavigationRow} from './NavigationRow';
 
 /** Returns "Until 10 February" for a subscription with an end date, and null otherwise. */

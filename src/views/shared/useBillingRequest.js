@@ -1,12 +1,12 @@
 import {useState} from 'react';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from './useSafeDispatch';
 
 /**
  * Runs one billing thunk at a time. `sendRequest(name, thunk)` resolves whether it succeeded,
  * `pendingRequest` is the running one's name, and `error` the last code other than 'cancelled'.
  */
 export function useBillingRequest() {
-  const safeDispatch = useSafeDispatch();
+  const dispatchSafely = useSafeDispatch();
   const [pendingRequest, setPendingRequest] = useState(null);
   const [error, setError] = useState(null);
 
@@ -16,7 +16,7 @@ export function useBillingRequest() {
     }
     setError(null);
     setPendingRequest(name);
-    const {isOk, value} = await safeDispatch(thunk);
+    const {isOk, value} = await dispatchSafely(thunk);
     setPendingRequest(null);
     if (value?.error && value.error !== 'cancelled') {
       setError(value.error);

@@ -5,7 +5,7 @@ import {spacing} from '../../assets/theme';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {selectNowMs} from '../../redux/time/timeSlice';
-import {formatAge} from '../peer/formatAge';
+import {formatAge} from './formatDate';
 
 const STATUS_STYLES = {
   received: {icon: 'arrow-bottom-left', color: 'textSecondary'},

@@ -6,18 +6,18 @@ import {selectIsBackgroundRadarEnabled} from '../../redux/account/accountSlice';
 import {selectPlatform} from '../../redux/device/deviceSlice';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
 import {setBackgroundRadarEnabled} from '../../redux/radar/radarThunks';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from './useSafeDispatch';
 
 export function BackgroundRadarRow() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const safeDispatch = useSafeDispatch();
+  const dispatchSafely = useSafeDispatch();
   const hasProAccess = useSelector(selectHasProAccess);
   const isEnabled = useSelector(selectIsBackgroundRadarEnabled);
   const platform = useSelector(selectPlatform);
 
   async function handleChange(isOn) {
-    const {value} = await safeDispatch(setBackgroundRadarEnabled(isOn));
+    const {value} = await dispatchSafely(setBackgroundRadarEnabled(isOn));
     if (value?.error === 'pro_required') {
       navigation.navigate('Paywall');
     }

@@ -4,7 +4,7 @@ import {Dialog} from '../../components/Dialog';
 import {useSnackbar} from '../../components/SnackbarProvider';
 import {blockPerson} from '../../redux/blocks/blockThunks';
 import {triggerHaptic} from '../../redux/device/deviceThunks';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from './useSafeDispatch';
 
 /** Asks whether to block `person`, and does so. It stays open if the block cannot be stored. */
 export function BlockDialog({person, onClose}) {

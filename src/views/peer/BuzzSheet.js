@@ -26,8 +26,11 @@ function buildPresets(sharedInterestId, t) {
     return presets;
   }
   const interest = t(`interests.names.${sharedInterestId}`);
+  const isAbbreviation = interest === interest.toUpperCase();
   return [
-    t('buzz.presets.sharedInterest', {interest: interest.toLowerCase()}),
+    t('buzz.presets.sharedInterest', {
+      interest: isAbbreviation ? interest : interest.toLowerCase(),
+    }),
     ...presets,
   ];
 }
@@ -108,6 +111,8 @@ export function BuzzSheet({card, composer}) {
         }
         readOnly={isSending}
         selectTextOnFocus={presets.includes(text)}
+        multiline
+        blurOnSubmit
         enterKeyHint="send"
         onChangeText={changeDraft}
         onSubmitEditing={() => canSend && sendText(text)}
