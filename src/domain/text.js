@@ -6,6 +6,8 @@ const INVISIBLE_CHARACTER = /[\p{Default_Ignorable_Code_Point}\ufff9-\ufffb]/gu;
 const GLYPH_SELECTOR =
   /\p{Join_Control}|\p{Variation_Selector}|[\u{e0020}-\u{e007f}]/u;
 const WHITESPACE_OR_CONTROL_RUN = /[\s\p{Cc}]+/gu;
+// NFKC turns symbols such as U+2122 and U+00B2 into letters and digits, which spell another value.
+const RUN_WITHOUT_SYMBOLS = /[^\p{So}\p{No}\p{Nl}]+/gu;
 // Latin, Greek and Cyrillic accents, then Hebrew and Arabic vowel points.
 const DIACRITIC = /[\u0300-\u036f]|[\u05b0-\u05bd]|[\u064b-\u0652]/g;
 
@@ -69,7 +71,7 @@ export function normalizeForParsing(text) {
   return collapseWhitespace(
     removeLoneSurrogates(text)
       .replace(INVISIBLE_CHARACTER, '')
-      .normalize('NFKC'),
+      .replace(RUN_WITHOUT_SYMBOLS, run => run.normalize('NFKC')),
   );
 }
 

@@ -4,6 +4,8 @@ import {isDomainName, parseWebUrl} from './webUrl';
 
 const MAX_LOCAL_PART_LENGTH = 64;
 const ADDRESS_WITH_DISPLAY_NAME = /^(?:"[^"]*" ?|[^<>@]*)<([^<>]*)>$/;
+// Outlook's plain text repeats a linked address: `address<mailto:address>`.
+const REPEATED_ADDRESS = /^([^ <>]+) ?<(?:mailto:)?\1>$/i;
 const MAILTO_URL = /^mailto: ?([^?]*)/i;
 // An atom of RFC 5322 without `?`, `&` and `/`, which are URL syntax.
 const ATOM = /^[\w!#$%'*+=^`{|}~-]+$/;
@@ -11,7 +13,9 @@ const URL_SYNTAX = /[/\\?#:%]/;
 
 /** Returns the address in `Name <address>` or in a `mailto:` URL, else `text`. */
 function extractAddress(text) {
-  const address = ADDRESS_WITH_DISPLAY_NAME.exec(text)?.[1].trim() ?? text;
+  const match =
+    REPEATED_ADDRESS.exec(text) ?? ADDRESS_WITH_DISPLAY_NAME.exec(text);
+  const address = match?.[1].trim() ?? text;
   const mailtoMatch = MAILTO_URL.exec(address);
   return mailtoMatch ? decodePercentEscapes(mailtoMatch[1]) : address;
 }
@@ -45,7 +49,8 @@ export function normalizeEmailAddress(text) {
     parts.length === 2 && isLocalPart(parts[0])
       ? toAsciiDomain(parts[1])
       : null;
-  if (domain === null) {
+  // A URL's host may hold an underscore, and a mail domain may not (RFC 5321).
+  if (domain === null || domain.includes('_')) {
     return {error: 'invalid_email'};
   }
   const value = `${parts[0]}@${domain}`;

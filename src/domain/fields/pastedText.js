@@ -20,8 +20,9 @@ const ENCLOSING_PAIRS = new Set([
   '《》',
 ]);
 const SENTENCE_PUNCTUATION = new Set('.,;:!?。、،؛؟');
+// A label ends with ": ", or precedes the `@` of a handle or the `+` of a number.
 const SIGNATURE_LABEL =
-  /^(?:e-?mail|ig|instagram|linkedin|mobile|phone|twitter|web|website|whatsapp|x):(?: |(?=[@+]))/i;
+  /^(?:[emtwx]|cell|e-?mail|ig|insta|instagram|linkedin|mail|mobile|phone|tel|twitter|web|website|whatsapp)(?:: |(?::|\.? )(?=[@+]))/i;
 const HTTP_PREFIX = /https?:\/\//i;
 
 function removeEnclosingPunctuation(text) {

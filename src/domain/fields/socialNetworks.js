@@ -12,7 +12,7 @@
 export const INSTAGRAM = {
   hostPattern: /^(?:(?:www|m|l)\.)?(?:instagram\.com|instagr\.am|ig\.me)$/,
   profileUrlPatterns: [
-    /^[^/]*(?:instagram\.com|instagr\.am)\/(?:_u\/)?([^/?#]+)(?:\/(?:profilecard|reels|tagged|saved|followers|following))?\/?(?:[?#]|$)/i,
+    /^[^/]*(?:instagram\.com|instagr\.am)\/(?:_u\/)?([^/?#]+)(?:\/(?:profilecard|reels|reposts|tagged|saved|followers|following))?\/?(?:[?#]|$)/i,
     /^[^/]*ig\.me\/(?:m\/|u\/)?([^/?#]+)\/?(?:[?#]|$)/i,
   ],
   handlePrefix: /^@+ ?/,
@@ -27,12 +27,12 @@ export const X = {
   hostPattern: /^(?:(?:www|m|mobile)\.)?(?:x\.com|twitter\.com|t\.co)$/,
   profileUrlPatterns: [
     /^[^/]*\.com\/intent\/(?:user|follow)\/?\?(?:[^#]*&)?screen_name=([^&#]+)/i,
-    /^[^/]*\.com\/(?:#!\/)?([^/?#]+)(?:\/(?:with_replies|highlights|articles|media|likes|photo|about|followers|following))?\/?(?:[?#]|$)/i,
+    /^[^/]*\.com\/(?:#!\/)?([^/?#]+)(?:\/(?:with_replies|highlights|articles|media|likes|photo|about|lists|followers|verified_followers|following))?\/?(?:[?#]|$)/i,
   ],
   handlePrefix: /^@+ ?/,
   handlePattern: /^\w+$/,
   reservedHandlePattern:
-    /^(?:account|compose|explore|hashtag|home|i|intent|jobs|login|logout|messages|notifications|privacy|search|settings|share|signup|tos)$/,
+    /^(?:account|bookmarks|communities|compose|download|explore|hashtag|home|i|intent|jobs|lists|login|logout|messages|notifications|privacy|search|settings|share|signup|tos)$/,
   minHandleLength: 1,
   maxHandleLength: 15,
 };
