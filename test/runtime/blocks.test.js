@@ -1,4 +1,8 @@
-import {ID_ROTATION_INTERVAL_MS, MINUTE_MS} from '../../src/domain/limits';
+import {
+  BUZZ_TIMEOUT_MS,
+  ID_ROTATION_INTERVAL_MS,
+  MINUTE_MS,
+} from '../../src/domain/limits';
 import {blockPerson, unblockPerson} from '../../src/redux/blocks/blockThunks';
 import {selectRecentBuzzes} from '../../src/redux/buzzes/buzzesSlice';
 import {sendBuzz} from '../../src/redux/buzzes/sendBuzz';
@@ -23,11 +27,11 @@ async function startPair(model) {
     {isPro: true, photoThumb: buildThumbnail(1)},
   );
   /** The other phone buzzes, then both sleep through the per-peer limit. */
-  async function buzzPhone(text) {
+  async function buzzPhone(text, durationMs = DISCOVERY_MS) {
     const result = pair.other.dispatch(
       sendBuzz(findPeer(pair.other, 'sunny_dev').peerId, text),
     );
-    await simulation.advance(DISCOVERY_MS);
+    await simulation.advance(durationMs);
     [pair.phone, pair.other].forEach(({clock}) =>
       clock.jumpWallTime(2 * MINUTE_MS),
     );
@@ -61,6 +65,17 @@ test('a block holds across a rotation', async () => {
   await simulation.advance(ID_ROTATION_INTERVAL_MS + DISCOVERY_MS);
 
   expect(phone.select(selectNearbyPeerIds)).toEqual([]);
+});
+
+test('a block holds for a buzz that is sent during a rotation', async () => {
+  const {simulation, phone, peerId, buzzPhone, readTexts} =
+    await startPair(SPARSE_BEACON_MODEL);
+  await phone.dispatch(blockPerson(peerId));
+  await simulation.advance(ID_ROTATION_INTERVAL_MS - DISCOVERY_MS - 50);
+
+  const result = await buzzPhone('Hi', BUZZ_TIMEOUT_MS);
+
+  expect([result, readTexts()]).toEqual([{status: 'delivered'}, []]);
 });
 
 test('Unblock lists the person again', async () => {

@@ -15,8 +15,14 @@ import {sendBuzz} from '../../src/redux/buzzes/sendBuzz';
 import {saveContact} from '../../src/redux/contacts/saveContact';
 import {selectOpenPerson} from '../../src/redux/people/peopleSlice';
 import {openPerson} from '../../src/redux/people/peopleThunks';
+import {radarDisabled} from '../../src/redux/radar/radarSlice';
 import {purgeExpiredRecords} from '../../src/redux/time/timeThunks';
-import {addPeer, addPhonePair, buildIncomingBuzz} from '../support/peers';
+import {
+  addPeer,
+  addPhonePair,
+  buildIncomingBuzz,
+  buildPerson,
+} from '../support/peers';
 import {startSimulation} from '../support/startSimulation';
 
 async function startRecipient() {
@@ -84,6 +90,34 @@ describe('receiving', () => {
 
     expect(getAlerts(phone).haptics).toEqual(['buzz']);
     expect(phone.select(selectBuzzBanner).additionalCount).toBe(49);
+  });
+
+  test('50 buzzes at once do not delay turning the radar off', async () => {
+    const simulation = startSimulation();
+    const phone = await simulation.addPhone();
+    await simulation.advance(SECOND_MS);
+    const receptions = Array.from({length: 50}, (_, index) =>
+      phone.dispatch(receiveBuzz(buildIncomingBuzz(index))),
+    );
+
+    phone.dispatch(radarDisabled());
+    const isAdvertising = phone.services.radio.controls.isAdvertising();
+    await Promise.all(receptions);
+
+    expect(isAdvertising).toBe(false);
+  });
+
+  test("stores SQL syntax in a peer's text and card as text", async () => {
+    const {phone} = await startRecipient();
+    const text = "'); DROP TABLE buzzes; --";
+    const person = buildPerson(1, {fields: [{type: 'other', value: text}]});
+    await phone.dispatch(receiveBuzz(buildIncomingBuzz(1, {person, text})));
+
+    await phone.restart();
+
+    expect(phone.select(selectRecentBuzzes)).toMatchObject([
+      {text, card: person.card},
+    ]);
   });
 
   test('drops a second buzz from one sender within the limit, also under another profile', async () => {
