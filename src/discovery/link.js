@@ -16,7 +16,8 @@ import {
  * `LINK_IDLE_TIMEOUT_MS` without progress and after `LINK_LIFETIME_MS`. `onClose()` runs once.
  */
 export function createLink({connection, clock, onMessage, onClose}) {
-  const outgoingFrames = [];
+  const urgentFrames = [];
+  const ordinaryFrames = [];
   let activeUntil = clock.getMonotonicTimeMs();
   let expiresAt = activeUntil + LINK_LIFETIME_MS;
   let deadlineTimer = null;
@@ -72,12 +73,17 @@ export function createLink({connection, clock, onMessage, onClose}) {
     }
   }
 
+  function hasQueuedFrame() {
+    return urgentFrames.length + ordinaryFrames.length > 0;
+  }
+
   function takeBatch() {
     const frames = [];
     let byteCount = 0;
-    while (outgoingFrames.length > 0 && byteCount < SEND_BATCH_BYTES) {
-      byteCount += outgoingFrames[0].length;
-      frames.push(outgoingFrames.shift());
+    while (hasQueuedFrame() && byteCount < SEND_BATCH_BYTES) {
+      const frame = urgentFrames.shift() ?? ordinaryFrames.shift();
+      byteCount += frame.length;
+      frames.push(frame);
     }
     return concatBytes(...frames);
   }
@@ -86,7 +92,7 @@ export function createLink({connection, clock, onMessage, onClose}) {
     isSending = true;
     // Messages that are queued in the same task share chunks.
     await Promise.resolve();
-    while (outgoingFrames.length > 0 && !isClosed) {
+    while (hasQueuedFrame() && !isClosed) {
       await connection.send(splitIntoChunks(takeBatch(), connection.mtu));
       recordProgress();
     }
@@ -113,13 +119,13 @@ export function createLink({connection, clock, onMessage, onClose}) {
     },
 
     send(message) {
-      outgoingFrames.push(encodeFrame(message));
+      ordinaryFrames.push(encodeFrame(message));
       startSending();
     },
 
-    /** Sends `message` before the messages that are still queued. */
+    /** Sends `message` after earlier urgent messages, and before the other queued messages. */
     sendUrgently(message) {
-      outgoingFrames.unshift(encodeFrame(message));
+      urgentFrames.push(encodeFrame(message));
       startSending();
     },
 

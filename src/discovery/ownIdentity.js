@@ -22,6 +22,13 @@ export function createOwnIdentity({clock, random, tasks, onChange}) {
     );
   }
 
+  /** Acknowledging a buzz for another profile's ID would prove that both profiles share a phone. */
+  function getPreviousId({peerId}) {
+    return lastIdentity?.keyPair.peerId === peerId
+      ? lastIdentity.summary.ephemeralId
+      : null;
+  }
+
   async function rotateId(profile, keyPair) {
     const summary = await tasks.runTask(URGENT_PRIORITY, () =>
       signSummary(keyPair, profile),
@@ -34,7 +41,7 @@ export function createOwnIdentity({clock, random, tasks, onChange}) {
       summary,
       thumb: profile.card.thumb,
       installSecret: profile.installSecret,
-      previousId: lastIdentity?.summary.ephemeralId ?? null,
+      previousId: getPreviousId(keyPair),
     };
     lastIdentity = identity;
     rotationTimer = clock.setTimeout(

@@ -51,7 +51,8 @@ export function createSession(options) {
   };
 
   function start() {
-    link.send({
+    // Urgent, because a buzz can be queued before the link opens and must not precede HELLO.
+    link.sendUrgently({
       type: MessageType.HELLO,
       ephemeralId: identity.summary.ephemeralId,
       peerId: identity.keyPair.peerId,
