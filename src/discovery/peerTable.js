@@ -7,6 +7,11 @@ import {
   MIN_EXPIRY_INTERVAL_MS,
 } from './tuning';
 
+/** Includes `peerId`, or anyone who announces a hash would obtain its photo from the cache. */
+function getThumbnailKey({peerId, thumbnailHash}) {
+  return `${peerId}:${thumbnailHash}`;
+}
+
 /**
  * Holds the listed peers by `peerId`. Each peer has the summary and the sighting of its current
  * ephemeral ID. `onUpdate(peer)` and `onRemove(peer)` run after each change.
@@ -15,7 +20,7 @@ export function createPeerTable({clock, sightings, onUpdate, onRemove}) {
   const peers = new Map();
   // Both outlive a peer's row. A null thumbnail marks a hash whose bytes are not a valid JPEG.
   const sequenceNumbers = createBoundedMap(MAX_SEQUENCE_NUMBER_COUNT);
-  const thumbnailsByHash = createBoundedMap(MAX_CACHED_THUMBNAIL_COUNT);
+  const thumbnailCache = createBoundedMap(MAX_CACHED_THUMBNAIL_COUNT);
   let expiryTimer = null;
 
   function removePeer(peer) {
@@ -90,7 +95,7 @@ export function createPeerTable({clock, sightings, onUpdate, onRemove}) {
   }
 
   function applyCachedThumbnail(peer) {
-    const thumb = thumbnailsByHash.get(peer.summary.thumbnailHash);
+    const thumb = thumbnailCache.get(getThumbnailKey(peer.summary));
     if (peer.needsThumbnail && thumb !== undefined) {
       peer.needsThumbnail = false;
       peer.card = {...peer.card, thumb};
@@ -101,12 +106,16 @@ export function createPeerTable({clock, sightings, onUpdate, onRemove}) {
     return summary.sequenceNumber < (sequenceNumbers.get(summary.peerId) ?? 0);
   }
 
-  /** Rotation keeps the sequence number, so the ID that was heard last is the current one. */
+  /**
+   * Rotation keeps the sequence number, and a phone advertises one ID at a time. So a new ID is not
+   * the successor of an ID that has been heard since.
+   */
   function isEarlierRotation(summary, sighting) {
     const peer = peers.get(summary.peerId);
     return (
       summary.sequenceNumber === peer?.summary.sequenceNumber &&
-      sighting.identifiedAt < peer.sighting.identifiedAt
+      sighting !== peer.sighting &&
+      sighting.firstSeenAt < peer.sighting.identifiedAt
     );
   }
 
@@ -166,7 +175,7 @@ export function createPeerTable({clock, sightings, onUpdate, onRemove}) {
 
     /** `thumb` is the base64 JPEG that `peer` announces, or null if that JPEG is invalid. */
     setThumbnail(peer, thumb) {
-      thumbnailsByHash.set(peer.summary.thumbnailHash, thumb);
+      thumbnailCache.set(getThumbnailKey(peer.summary), thumb);
       applyCachedThumbnail(peer);
       onUpdate(peer);
     },

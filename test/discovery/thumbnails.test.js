@@ -164,3 +164,18 @@ test('a signed thumbnail that is not a JPEG is dropped and not requested again',
   expect(alex.findPeer('mara').card.thumb).toBeNull();
   expect(mara.incomingLinks).toHaveLength(1);
 });
+
+test('a cached thumbnail is not attached to another key that announces its hash', async () => {
+  const {room, alex} = await startPair({maraOptions: {card}});
+  const summary = buildSummary('impostor', {
+    card: {...card, username: 'impostor'},
+  });
+
+  createScriptedPeer(room).advertise(
+    summary.ephemeralId,
+    createServingScript(summary),
+  );
+  await room.advance(DISCOVERY_MS);
+
+  expect(alex.findPeer('impostor').card.thumb).toBeNull();
+});

@@ -2,7 +2,11 @@ import {
   MAX_WIFI_DIRECT_GROUPS_PER_MINUTE,
   WIFI_DIRECT_TIMEOUT_MS,
 } from '../../src/discovery/tuning';
-import {MAX_THUMBNAIL_BYTES} from '../../src/domain/limits';
+import {isLargeCard} from '../../src/discovery/wifiDirect';
+import {
+  BLE_CARD_LIMIT_BYTES,
+  MAX_THUMBNAIL_BYTES,
+} from '../../src/domain/limits';
 import {MessageType} from '../../src/protocol/messages';
 import {generateGroupCredentials} from '../../src/protocol/wifiDirectOffer';
 import {
@@ -67,6 +71,13 @@ test('a slow group outlasts the idle timeout of the Bluetooth link', async () =>
   await room.advance(WIFI_DIRECT_TIMEOUT_MS);
 
   expect(countWifiTransfers(room)).toBe(1);
+});
+
+test.each([
+  [BLE_CARD_LIMIT_BYTES, false],
+  [BLE_CARD_LIMIT_BYTES + 1, true],
+])('a card of %i bytes needs Wi-Fi Direct: %s', (cardByteCount, expected) => {
+  expect(isLargeCard({cardByteCount})).toBe(expected);
 });
 
 test('an ordinary card with the largest thumbnail stays on Bluetooth', async () => {
