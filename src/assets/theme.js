@@ -80,7 +80,6 @@ export const spacing = {
   compact: 12,
   medium: 16,
   large: 24,
-  huge: 32,
 };
 
 export const radius = {tile: 12, card: 14, sheet: 28, pill: 999};

@@ -8,10 +8,13 @@ import {Icon} from './Icon';
 import {useTheme} from './ThemeProvider';
 import {FADE_IN} from './transitions';
 
-/** Returns the first character of the first two underscore-separated words of `username`. */
+/** Returns the first character of the first two words of `username`, which can be an invalid draft. */
 function getInitials(username) {
-  const words = username.split('_').filter(Boolean).slice(0, 2);
-  return words.map(word => Array.from(word)[0].toUpperCase()).join('');
+  const words = username.match(/[a-z0-9]+/gi) ?? [];
+  return words
+    .slice(0, 2)
+    .map(word => word[0].toUpperCase())
+    .join('');
 }
 
 function getBackgroundColor(username) {

@@ -20,7 +20,13 @@ export function EmptyState({
   const {isLargeText} = useTheme();
 
   return (
-    <View style={[styles.container, isCentered && styles.centered]}>
+    <View
+      style={[
+        styles.container,
+        isLargeText && styles.narrowMargins,
+        isCentered && styles.centered,
+      ]}
+    >
       {!isLargeText && (
         <View style={styles.icon}>
           <IconTile icon={icon} size={64} isRound />
@@ -50,13 +56,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.medium,
     paddingVertical: spacing.large,
   },
+  narrowMargins: {paddingHorizontal: spacing.small},
   centered: {flexGrow: 1, justifyContent: 'center'},
   icon: {marginBottom: spacing.medium},
   title: {alignSelf: 'stretch'},
   message: {width: '100%', maxWidth: 320, marginTop: spacing.tiny},
-  action: {
-    maxWidth: '100%',
-    marginTop: spacing.medium,
-    paddingHorizontal: spacing.large,
-  },
+  action: {maxWidth: '100%', marginTop: spacing.medium},
 });

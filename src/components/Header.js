@@ -51,6 +51,7 @@ export function Header({title, overline, subtitle, onBack, onClose, actions}) {
             <AppText
               role="heading"
               variant={hasNavigation ? 'heading' : 'title'}
+              numberOfLines={hasNavigation ? 1 : undefined}
               color="onHeader"
             >
               {title}

@@ -11,7 +11,8 @@ import {Touchable} from './Touchable';
  * - Start: `icon` (a tile, dropped when the text is large) or any `leading` element.
  * - Middle: `title`, `subtitle`, then `children`. `isTitleTruncated` shortens a long title
  *   unless the text is large.
- * - End: `trailingIcon` (also dropped) or any static `trailing` element.
+ * - End: `trailingIcon` (dropped when large text shares the row with `leading`) or any
+ *   static `trailing` element.
  * - `action` is a separate control after the row. With large text it moves below the row,
  *   unless `isActionCompact`.
  * Other props go to the row's pressable.
@@ -66,7 +67,9 @@ export function ListRow({
           {children}
         </View>
         {trailing}
-        {trailingIcon && !isLargeText && <Icon name={trailingIcon} size={22} />}
+        {trailingIcon && !(isLargeText && leading) && (
+          <Icon name={trailingIcon} size={22} />
+        )}
       </Content>
       {action && (
         <View style={isStacked && styles.stackedAction}>{action}</View>

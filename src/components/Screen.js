@@ -5,6 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {spacing} from '../assets/theme';
 import {useTheme} from './ThemeProvider';
 
+const SCROLL_EVENT_INTERVAL_MS = 100;
+
 /** Returns the bottom safe-area inset, or 0 inside the tabs, whose bar covers it. */
 export function useBottomInset() {
   const insets = useSafeAreaInsets();
@@ -23,6 +25,7 @@ export function Screen({
   footer,
   isScrollable = true,
   scrollViewRef,
+  onScroll,
   children,
 }) {
   const {colors} = useTheme();
@@ -37,6 +40,8 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           ref={scrollViewRef}
+          onScroll={onScroll}
+          scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
           bounces={!hero}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[

@@ -68,7 +68,7 @@ export function SnackbarProvider({children}) {
 }
 
 function Snackbar({message, actionLabel, onAction, onHide}) {
-  const {colors} = useTheme();
+  const {colors, isLargeText} = useTheme();
   const insets = useSafeAreaInsets();
 
   function handleAction() {
@@ -82,6 +82,7 @@ function Snackbar({message, actionLabel, onAction, onHide}) {
       exiting={FADE_OUT}
       style={[
         styles.snackbar,
+        !isLargeText && styles.row,
         !onAction && styles.untouchable,
         {
           backgroundColor: colors.inverseSurface,
@@ -89,7 +90,10 @@ function Snackbar({message, actionLabel, onAction, onHide}) {
         },
       ]}
     >
-      <AppText color="onInverseSurface" style={styles.message}>
+      <AppText
+        color="onInverseSurface"
+        style={[styles.message, !isLargeText && styles.fill]}
+      >
         {message}
       </AppText>
       {onAction && (
@@ -97,6 +101,7 @@ function Snackbar({message, actionLabel, onAction, onHide}) {
           label={actionLabel}
           variant="inverseText"
           onPress={handleAction}
+          style={isLargeText && styles.stackedAction}
         />
       )}
     </Animated.View>
@@ -107,13 +112,16 @@ const styles = StyleSheet.create({
   layer: {justifyContent: 'flex-end', pointerEvents: 'box-none'},
   snackbar: {
     minHeight: sizes.button,
-    flexDirection: 'row',
-    alignItems: 'center',
+
     marginHorizontal: spacing.medium,
     paddingHorizontal: spacing.tiny,
     borderRadius: radius.card,
     ...shadows.floating,
   },
+  row: {flexDirection: 'row', alignItems: 'center'},
+
+  fill: {flex: 1},
+  stackedAction: {alignSelf: 'flex-end', marginTop: -spacing.compact},
   untouchable: {pointerEvents: 'none'},
-  message: {flex: 1, padding: spacing.compact},
+  message: {padding: spacing.compact},
 });

@@ -1,4 +1,4 @@
-import {within} from '@testing-library/react-native';
+import {fireEvent, within} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {BUZZ_ALERT_INTERVAL_MS, BUZZ_TIMEOUT_MS} from '../../src/domain/limits';
 import {peerDetailRequested} from '../../src/redux/app/appSlice';
@@ -62,6 +62,17 @@ describe('Peer Detail', () => {
     await app.press('Save contact');
 
     expect(app.getByRole('button', {name: 'View contact'})).toBeOnTheScreen();
+  });
+
+  test('repeats the name in the header once it scrolls out of view', async () => {
+    const {app} = await renderPeerDetail();
+    const nativeEvent = {contentOffset: {y: 300}};
+
+    await app.perform(() =>
+      fireEvent.scroll(app.getByText('Links'), {nativeEvent}),
+    );
+
+    expect(app.getAllByRole('heading', {name: 'person_1'})).toHaveLength(2);
   });
 
   test('disables Buzz when the person leaves', async () => {

@@ -96,7 +96,7 @@ function Banner({buzz, additionalCount, onPress, onBlock, onDismiss}) {
           <AppText variant="bodyStrong">
             {t('notifications.buzz.title', {username})}
           </AppText>
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
             {buzz.text}
           </AppText>
           {additionalCount > 0 && (

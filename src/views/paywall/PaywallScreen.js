@@ -131,12 +131,12 @@ function ProOffer({onClose}) {
           onSelect={setChosenId}
         />
       )}
-      {error && <BillingNotice error={error} />}
-      {products && !error && (
+      {products && (
         <AppText variant="secondary" color="textSecondary" isCentered>
           {t('paywall.terms')}
         </AppText>
       )}
+      {error && <BillingNotice error={error} />}
       {isLargeText && buttons}
     </Screen>
   );

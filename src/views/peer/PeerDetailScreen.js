@@ -3,12 +3,13 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ButtonRow} from '../../components/ButtonRow';
+import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
 import {InterestPills} from '../../components/InterestPills';
+import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {Spinner} from '../../components/Spinner';
@@ -25,6 +26,9 @@ import {PeerHero} from './PeerHero';
 import {SaveContactButton} from './SaveContactButton';
 import {useBuzzComposer} from './useBuzzComposer';
 import {usePersonSnapshot} from './usePersonSnapshot';
+
+/** Scroll distance, in dp, after which the hero's name is out of view and the header shows it. */
+const NAME_SCROLL_OFFSET = 150;
 
 /** Route params: `peerId`, and `isFromHistory` to save the encounter's time and position. */
 export function PeerDetailScreen({navigation, route}) {
@@ -43,18 +47,17 @@ export function PeerDetailScreen({navigation, route}) {
     }
   }, [isBlocked, isFocused, navigation]);
 
-  const header = <Header onBack={navigation.goBack} />;
   if (person) {
     return (
       <PersonDetail
-        header={header}
+        onBack={navigation.goBack}
         person={person}
         isFromHistory={isFromHistory}
       />
     );
   }
   return (
-    <Screen header={header}>
+    <Screen header={<Header onBack={navigation.goBack} />}>
       {isLoading ? (
         <Spinner size="large" style={styles.centered} />
       ) : (
@@ -69,14 +72,20 @@ export function PeerDetailScreen({navigation, route}) {
   );
 }
 
-function PersonDetail({header, person, isFromHistory}) {
+function PersonDetail({person, isFromHistory, onBack}) {
   const {t} = useTranslation();
   const {peerId, card} = person;
   const composer = useBuzzComposer(person);
+  const [isNameHidden, setIsNameHidden] = useState(false);
 
   return (
     <Screen
-      header={header}
+      header={
+        <Header title={isNameHidden ? card.username : null} onBack={onBack} />
+      }
+      onScroll={({nativeEvent}) =>
+        setIsNameHidden(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+      }
       hero={<PeerHero person={person} />}
       footer={
         <ButtonRow>
@@ -91,9 +100,13 @@ function PersonDetail({header, person, isFromHistory}) {
         {card.fields.length > 0 ? (
           <FieldList fields={card.fields} />
         ) : (
-          <AppText color="textSecondary" style={styles.noLinks}>
-            {t('peer.noLinks')}
-          </AppText>
+          <Card>
+            <ListRow
+              icon="link-variant-off"
+              title={t('peer.noLinks.title')}
+              subtitle={t('peer.noLinks.message')}
+            />
+          </Card>
         )}
       </Section>
       <BlockButton person={person} />
@@ -152,6 +165,6 @@ function BlockButton({person}) {
 
 const styles = StyleSheet.create({
   centered: {flexGrow: 1, justifyContent: 'center'},
-  noLinks: {paddingHorizontal: 2},
+
   blockButton: {alignSelf: 'center', marginTop: 'auto'},
 });

@@ -50,11 +50,11 @@ export function PhotoButton({username, thumb, isProcessing, onPick, onRemove}) {
           style={[
             StyleSheet.absoluteFill,
             styles.progress,
-            {backgroundColor: colors.scrim},
+            {backgroundColor: colors.primaryContainer},
           ]}
         >
           <Spinner
-            color="onHeader"
+            color="onPrimaryContainer"
             aria-label={t('profileEditor.photo.processing')}
           />
         </View>

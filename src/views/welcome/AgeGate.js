@@ -101,7 +101,7 @@ export function AgeGate({children, footnote, exitButton, onPass}) {
             isLoading={isVerifying}
             onPress={runAgeCheck}
           />
-          {!shownNotice && footnote}
+          {!notice && footnote}
           {exitButton}
         </>
       }

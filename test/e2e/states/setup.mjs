@@ -61,6 +61,11 @@ export const states = {
     15000,
     'Checking your age',
   ),
+  'welcome-offline-first-launch': async ({page, phone}) => {
+    await phone.start({stage: 'welcome'});
+    await phone.control('connectivity.setOnline', false);
+    await page.getByText('Age check needs a connection once').waitFor();
+  },
   'welcome-offline': createAgeCheckState(
     'connectivity.setOnline',
     false,
