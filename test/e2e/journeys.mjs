@@ -108,6 +108,16 @@ testJourney(
   },
 );
 
+testJourney('Escape closes a dialog', async ({page, phoneB}) => {
+  await findRow(phoneB, 'mara_k').click();
+  await press(phoneB, 'Block');
+  await phoneB.getByRole('dialog').waitFor();
+
+  await page.keyboard.press('Escape');
+
+  await phoneB.getByRole('dialog').waitFor({state: 'detached'});
+});
+
 testJourney('a swipe deletes a contact', async ({phoneB}) => {
   await saveContact(phoneB, 'mara_k');
 

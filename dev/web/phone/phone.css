@@ -29,6 +29,11 @@ textarea {
   outline: none;
 }
 
+/* A phone grows a multi-line text field with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* `env(safe-area-inset-*)` is 0 on a desktop. This sets it on the element that SafeAreaProvider measures. */
 body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;

@@ -11,6 +11,16 @@ enableScreens();
 // A browser cannot detect a screen reader, and react-native-web always reports one.
 AccessibilityInfo.isScreenReaderEnabled = async () => false;
 
+/** Stands in for Android's back button over a sheet or dialog, whose scrim covers the top left corner. */
+function closeOverlayOnEscape({key}) {
+  if (key === 'Escape' && document.querySelector('[role=dialog]')) {
+    document.elementFromPoint(0, 0).click();
+  }
+}
+
+// It captures, because react-native-web stops the key events of a text field.
+document.addEventListener('keydown', closeOverlayOnEscape, {capture: true});
+
 /** Renders the app into this document, and returns the React root. */
 export async function renderPhone({store, services, MapComponent}) {
   // A phone has its fonts before the first layout.
