@@ -29,7 +29,8 @@ export async function startPreviewServer() {
     configFile,
     cacheDir,
     logLevel: 'warn',
-    server: {port: 0, watch: null},
+    // `watch: null` would be dropped when Vite merges this with `configFile`.
+    server: {port: 0, watch: {ignored: () => true}},
   });
   await server.listen();
   return describeServer(server, cacheDir);
