@@ -41,7 +41,6 @@ export function createFakePermissions(platform) {
     openLocationSettings: openSettings,
     controls: {
       setStatus: (id, status) => updatePermission(id, {status}),
-      setRequired: (id, isRequired) => updatePermission(id, {isRequired}),
       grantAll() {
         permissions.forEach(({id}) =>
           updatePermission(id, {status: 'granted'}),

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {parseArgs} from 'node:util';
 import {setFlagsFromString} from 'node:v8';
 import {runInNewContext} from 'node:vm';
+import {parseInteger, parseSeed, runCommand} from '../../scripts/commandLine';
 import {sampleIndex} from '../simulation/distributions';
 import {createSeededRandom} from '../simulation/seededRandom';
 import {createEngineTargets} from './engineTargets';
@@ -10,29 +11,22 @@ import {startWatchdog} from './watchdog';
 
 const USAGE =
   'Usage: npm run --silent test:fuzz -- [--seed S] [--case-count N]';
-const USAGE_EXIT_CODE = 2;
+const MAX_CASE_COUNT = 1e9;
 // Processor time, which other processes do not inflate.
 const MAX_CASE_TIME_MS = 1000;
 const MAX_MEMORY_GROWTH_MB = 16;
 
-function parseOptions() {
+function parseOptions(args) {
   const {values} = parseArgs({
+    args,
     options: {
       seed: {type: 'string', default: '1'},
       'case-count': {type: 'string', default: '10000'},
     },
   });
-  const parseInteger = (name, minimum) => {
-    if (!/^\d{1,10}$/.test(values[name]) || Number(values[name]) < minimum) {
-      throw new RangeError(
-        `--${name} must be an integer >= ${minimum}; received "${values[name]}"`,
-      );
-    }
-    return Number(values[name]);
-  };
   return {
-    seed: parseInteger('seed', 0),
-    caseCount: parseInteger('case-count', 1),
+    seed: parseSeed(values),
+    caseCount: parseInteger(values, 'case-count', 1, MAX_CASE_COUNT),
   };
 }
 
@@ -90,16 +84,4 @@ async function runFuzzer({seed, caseCount}) {
   );
 }
 
-function main() {
-  let options;
-  try {
-    options = parseOptions();
-  } catch (error) {
-    console.error(`${error.message}\n${USAGE}`);
-    process.exitCode = USAGE_EXIT_CODE;
-    return;
-  }
-  runFuzzer(options);
-}
-
-main();
+runCommand({usage: USAGE, parseOptions, run: runFuzzer});

@@ -1,7 +1,7 @@
 import {deflateSync} from 'node:zlib';
 import {PNG_SIGNATURE} from '../../src/image/decodePng';
 
-export const GRAYSCALE = 0;
+const GRAYSCALE = 0;
 export const TRUECOLOR = 2;
 
 /** The CRC stays zero, because the decoder does not read it. */

@@ -1,10 +1,10 @@
 import {parseArgs} from 'node:util';
+import {parseSeed, runCommand} from '../../scripts/commandLine';
 import {simulateRoom} from './simulateRoom';
 
 const USAGE = `Usage: npm run --silent test:soak -- [options]
   --seed S            a non-negative integer (default 1)
   --duration-hours H  simulated time, above 0 (default 6)`;
-const USAGE_EXIT_CODE = 2;
 
 function parseOptions(args) {
   const {values} = parseArgs({
@@ -14,18 +14,13 @@ function parseOptions(args) {
       'duration-hours': {type: 'string', default: '6'},
     },
   });
-  const {seed, 'duration-hours': hours} = values;
-  if (!/^\d{1,12}$/.test(seed)) {
-    throw new RangeError(
-      `--seed must be an integer of 1 to 12 digits; received "${seed}"`,
-    );
-  }
+  const hours = values['duration-hours'];
   if (!(Number.isFinite(Number(hours)) && Number(hours) > 0)) {
     throw new RangeError(
       `--duration-hours must be a number above 0; received "${hours}"`,
     );
   }
-  return {seed: Number(seed), durationHours: Number(hours)};
+  return {seed: parseSeed(values), durationHours: Number(hours)};
 }
 
 function formatCounts(counts) {
@@ -35,15 +30,7 @@ function formatCounts(counts) {
     .join('\n');
 }
 
-async function main() {
-  let options;
-  try {
-    options = parseOptions(process.argv.slice(2));
-  } catch (error) {
-    console.error(`${error.message}\n\n${USAGE}`);
-    process.exitCode = USAGE_EXIT_CODE;
-    return;
-  }
+async function runSoak(options) {
   // Stays set if the run throws, or ends because it waits for something that never happens.
   process.exitCode = 1;
   const {violation, counts} = await simulateRoom(options);
@@ -58,4 +45,4 @@ async function main() {
   process.exitCode = 0;
 }
 
-main();
+runCommand({usage: USAGE, parseOptions, run: runSoak});
