@@ -1,11 +1,14 @@
+const {extname} = require('node:path');
 const {transformSync} = require('esbuild');
 
-/** A Jest transformer for JavaScript without Flow or worklets. It is many times faster than Babel on a cold cache. */
+const LOADERS = {'.js': 'jsx', '.mjs': 'js', '.ts': 'ts', '.tsx': 'tsx'};
+
+/** A Jest transformer for code that needs no Babel plugin. It is many times faster on a cold cache. */
 module.exports = {
   process(source, sourcefile) {
     const {code, map} = transformSync(source, {
       sourcefile,
-      loader: 'jsx',
+      loader: LOADERS[extname(sourcefile)],
       jsx: 'automatic',
       format: 'cjs',
       target: 'node20',
