@@ -126,6 +126,32 @@ describe('Profile', () => {
   });
 });
 
+describe('the profile button on Radar', () => {
+  test('switches between two profiles with one press', async () => {
+    const {app} = await renderProfileTab({
+      extraNames: ['Work'],
+      isRadarOn: true,
+    });
+    await app.press('Radar', 'tab');
+
+    await app.press('Personal, switch to Work');
+
+    expect(app.getByText('Visible as sunny_Work')).toBeOnTheScreen();
+  });
+
+  test('offers a menu of three profiles', async () => {
+    const {app, phone} = await renderProfileTab({
+      extraNames: ['Work', 'Festival'],
+    });
+    await app.press('Radar', 'tab');
+    await app.press('Personal, switch profile');
+
+    await app.press('Festival', 'radio');
+
+    expect(phone.select(selectActiveProfile).name).toBe('Festival');
+  });
+});
+
 describe('Profile editor', () => {
   async function renderEditor(options) {
     const rendered = await renderProfileTab(options);

@@ -4,7 +4,6 @@ import {RadioErrorCode} from '../../src/domain/radio';
 import {withdrawAgeCheck} from '../../src/redux/account/accountThunks';
 import {blockPerson} from '../../src/redux/blocks/blockThunks';
 import {saveContact} from '../../src/redux/contacts/saveContact';
-import {createProfile} from '../../src/redux/profiles/profileThunks';
 import {
   engineStatusChanged,
   peersChanged,
@@ -14,7 +13,6 @@ import {
 } from '../../src/redux/radar/radarSlice';
 import {buildPeer} from '../support/peers';
 import {renderPhones} from '../support/renderPhones';
-import {buildDraft} from '../support/setUpPhone';
 import {startSimulation} from '../support/startSimulation';
 
 const ROW_NAME = /^person_/;
@@ -67,33 +65,6 @@ describe('radar switch', () => {
     await app.press('Turn on radar');
 
     expect(app.getByText('No one nearby yet')).toBeOnTheScreen();
-  });
-
-  async function renderWithProfiles(extraNames) {
-    const {app, dispatch} = await renderRadar({isPro: true});
-    for (const name of extraNames) {
-      await dispatch(
-        createProfile(buildDraft({name, username: `sunny_${name}`})),
-      );
-    }
-    return app;
-  }
-
-  test('switches between two profiles with one press', async () => {
-    const app = await renderWithProfiles(['Work']);
-
-    await app.press('Personal, switch to Work');
-
-    expect(app.getByText('Visible as sunny_Work')).toBeOnTheScreen();
-  });
-
-  test('switches among three profiles from a menu', async () => {
-    const app = await renderWithProfiles(['Work', 'Festival']);
-    await app.press('Personal, switch profile');
-
-    await app.press('Festival', 'radio');
-
-    expect(app.getByText('Visible as sunny_Festival')).toBeOnTheScreen();
   });
 });
 
