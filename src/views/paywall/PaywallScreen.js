@@ -125,16 +125,16 @@ function ProOffer({onClose}) {
         </View>
       )}
       {products && (
-        <ProductPicker
-          products={products}
-          selectedId={productId}
-          onSelect={setChosenId}
-        />
-      )}
-      {products && (
-        <AppText variant="secondary" color="textSecondary" isCentered>
-          {t('paywall.terms')}
-        </AppText>
+        <View style={styles.offer}>
+          <ProductPicker
+            products={products}
+            selectedId={productId}
+            onSelect={setChosenId}
+          />
+          <AppText variant="secondary" color="textSecondary" isCentered>
+            {t('paywall.terms')}
+          </AppText>
+        </View>
       )}
       {error && <BillingNotice error={error} />}
       {isLargeText && buttons}
@@ -143,5 +143,6 @@ function ProOffer({onClose}) {
 }
 
 const styles = StyleSheet.create({
+  offer: {gap: spacing.small},
   loading: {gap: spacing.compact, paddingVertical: spacing.large},
 });

@@ -22,7 +22,7 @@ export function ProBenefits() {
 
   return (
     <Hero style={styles.hero}>
-      <View style={styles.heading}>
+      <View>
         <AppText role="heading" variant="title" color="onHeader">
           {t('paywall.title')}
         </AppText>
@@ -46,6 +46,5 @@ export function ProBenefits() {
 }
 
 const styles = StyleSheet.create({
-  heading: {marginBottom: spacing.tiny},
   hero: {gap: spacing.compact, paddingHorizontal: spacing.large},
 });
