@@ -60,7 +60,7 @@ export function createDiscovery(options) {
     getPriorityPeerIds,
   });
 
-  const relay = createRelay({sightings, peers, verifySummary});
+  const relay = createRelay({clock, sightings, peers, verifySummary});
   const wifiDirect = createWifiDirect({radio, clock, random});
   const buzzSender = createBuzzSender({
     clock,

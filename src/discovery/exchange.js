@@ -7,7 +7,8 @@ import {
 } from './tuning';
 
 // A round sends at most four requests: two for Wi-Fi Direct, and one of each other kind.
-const MAX_ROUND_COUNT = MAX_REQUESTS_PER_CONNECTION / 4;
+// The first round may add a ROTATION_REQUEST.
+const MAX_ROUND_COUNT = Math.floor((MAX_REQUESTS_PER_CONNECTION - 1) / 4);
 
 /** Decides what one session transfers, and in which order. Both roles run the same steps. */
 export function createExchange({
@@ -87,6 +88,7 @@ export function createExchange({
 
     responders: {
       [MessageType.SUMMARY_REQUEST]: relay.serveSummaries,
+      [MessageType.ROTATION_REQUEST]: relay.serveSummaries,
       [MessageType.THUMBNAIL_REQUEST]: thumbnails.serveThumbnails,
       [MessageType.WIFI_DIRECT_QUERY]: wifiDirect.answerQuery,
       [MessageType.WIFI_DIRECT_OFFER]: wifiDirect.answerOffer,

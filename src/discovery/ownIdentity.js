@@ -7,7 +7,8 @@ import {URGENT_PRIORITY} from './taskQueue';
 
 /**
  * Signs this phone's summary, and signs it again under a new ID at each rotation. An identity is
- * `{keyPair, summary, thumb, installSecret, previousId}`; `onChange(identity)` receives each one.
+ * `{keyPair, summary, isRotation, thumb, installSecret, previousId}`, where `isRotation` means that
+ * only the ID has changed. `onChange(identity)` receives each one.
  */
 export function createOwnIdentity({clock, random, tasks, onChange}) {
   let currentProfile = null;
@@ -39,6 +40,7 @@ export function createOwnIdentity({clock, random, tasks, onChange}) {
     identity = {
       keyPair,
       summary,
+      isRotation: identity !== null,
       thumb: profile.card.thumb,
       installSecret: profile.installSecret,
       previousId: getPreviousId(keyPair),

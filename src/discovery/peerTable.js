@@ -66,6 +66,8 @@ export function createPeerTable({clock, sightings, onUpdate, onRemove}) {
     const peer = {
       peerId: summary.peerId,
       summary,
+      // Whether `summary` replaced one with the same sequence number.
+      isRotation: false,
       sighting,
       card: summary.card,
       listedAt: clock.getMonotonicTimeMs(),
@@ -91,6 +93,7 @@ export function createPeerTable({clock, sightings, onUpdate, onRemove}) {
     if (!isSamePhoto) {
       peer.needsThumbnail = summary.thumbnailHash !== null;
     }
+    peer.isRotation = summary.sequenceNumber === peer.summary.sequenceNumber;
     peer.summary = summary;
   }
 

@@ -1,13 +1,19 @@
+import {derivePeerId} from '../protocol/identity';
 import {
   MAX_REQUESTED_ID_COUNT,
   MAX_SUMMARIES_PER_RESPONSE,
 } from '../protocol/limits';
 import {MessageType} from '../protocol/messages';
-import {assertValid} from '../protocol/protocolError';
-import {decodeSummaryEnvelope} from '../protocol/summary';
+import {assertValid, decodeOrNull} from '../protocol/protocolError';
+import {
+  completeSummaryHeader,
+  decodeSummaryEnvelope,
+  SUMMARY_HEADER_BYTES,
+} from '../protocol/summary';
 import {compareBySignal, getSignalStrength} from './signal';
 import {
   MAX_RELAY_RESPONSE_BYTES,
+  RECENT_SIGHTING_MS,
   SLOW_LINK_REQUESTED_ID_COUNT,
   SLOW_LINK_SUMMARY_COUNT,
 } from './tuning';
@@ -28,28 +34,42 @@ function needsRemoteSummary({remote, target}, sighting) {
   );
 }
 
+function isRelayableAt({sighting}, timeMs) {
+  return (
+    !sighting.isDisputed && timeMs - sighting.lastSeenAt < RECENT_SIGHTING_MS
+  );
+}
+
+/** `source` is an identity or a peer. A new or edited card is always sent whole. */
+function getResponseBytes(requestType, {summary, isRotation}) {
+  return requestType === MessageType.ROTATION_REQUEST && isRotation
+    ? summary.bytes.subarray(0, SUMMARY_HEADER_BYTES)
+    : summary.bytes;
+}
+
 /** Requests and serves summaries: the other side's own, and those of phones that both hear. */
-export function createRelay({sightings, peers, verifySummary}) {
+export function createRelay({clock, sightings, peers, verifySummary}) {
   /** Returns the peer whose card may be passed on under `ephemeralId`, or null. */
   function findRelayablePeer(ephemeralId) {
-    const sighting = sightings.findSighting(ephemeralId);
-    const isRelayable =
-      sighting?.peer && !sighting.isDisputed && sightings.isRecent(sighting);
-    return isRelayable ? sighting.peer : null;
+    const peer = sightings.findSighting(ephemeralId)?.peer;
+    return peer && isRelayableAt(peer, clock.getMonotonicTimeMs())
+      ? peer
+      : null;
   }
 
-  function serveSummaries(session, {ephemeralIds}) {
-    const ownSummary = session.identity.summary;
+  function serveSummaries(session, {type, ephemeralIds}) {
+    const {identity} = session;
     const messages = [];
     let byteCount = 0;
     for (const ephemeralId of ephemeralIds) {
-      const summary =
-        ephemeralId === ownSummary.ephemeralId
-          ? ownSummary
-          : findRelayablePeer(ephemeralId)?.summary;
-      if (summary) {
-        messages.push({type: MessageType.SUMMARY, bytes: summary.bytes});
-        byteCount += summary.bytes.length;
+      const source =
+        ephemeralId === identity.summary.ephemeralId
+          ? identity
+          : findRelayablePeer(ephemeralId);
+      if (source) {
+        const bytes = getResponseBytes(type, source);
+        messages.push({type: MessageType.SUMMARY, bytes});
+        byteCount += bytes.length;
       }
       if (
         messages.length === getBatchSize(session) ||
@@ -92,6 +112,41 @@ export function createRelay({sightings, peers, verifySummary}) {
     );
   }
 
+  /**
+   * Returns whether a listed peer fell silent when the first of `missingSightings` appeared.
+   * It ignores the `peerId` in HELLO, or the request type would reveal whether that peer is listed.
+   */
+  function isRotationLikely(missingSightings) {
+    const firstSeenAt = Math.min(
+      ...missingSightings.map(sighting => sighting.firstSeenAt),
+    );
+    return (
+      !sightings.hasBacklog() &&
+      peers
+        .listPeers()
+        .some(
+          peer =>
+            peer.sighting.identifiedAt <= firstSeenAt &&
+            isRelayableAt(peer, firstSeenAt),
+        )
+    );
+  }
+
+  /**
+   * Returns the unverified envelope that `header` and a held card form, or null. The result is
+   * observable, so it uses only a card that was relayable at or after `sighting.firstSeenAt`.
+   */
+  function completeHeader(header, sighting) {
+    const peer = peers.findPeer(derivePeerId(header.publicKey));
+    const isCardHeld =
+      peer?.summary.sequenceNumber === header.sequenceNumber &&
+      isRelayableAt(peer, sighting.firstSeenAt);
+    return isCardHeld
+      ? decodeOrNull(() => completeSummaryHeader(header, peer.summary))
+      : null;
+  }
+
+  /** Resolves whether `envelope` is a valid summary. */
   async function verifyAndList(session, envelope, sighting) {
     const isRemote = envelope.ephemeralId === session.remote.ephemeralId;
     sighting.verificationCount += 1;
@@ -104,30 +159,42 @@ export function createRelay({sightings, peers, verifySummary}) {
       const isFromAdvertiser = isRemote && session.target === sighting;
       peers.acceptSummary(summary, isFromAdvertiser);
     }
+    return summary !== null;
   }
 
   /**
-   * Requests the missing summaries, and resolves how many arrived. It waits for the verification
-   * of the other side's own summary only.
+   * Sends one request of `type` for `missingSightings`, and resolves how many summaries arrived.
+   * Of the whole summaries, it waits for the verification of the other side's own only.
    */
-  async function fetchSummaries(session, includesRemote) {
-    const missingSightings = listMissingSightings(session, includesRemote);
-    if (missingSightings.length === 0) {
-      return 0;
-    }
+  async function requestSummaries(session, type, missingSightings) {
     const requestedSightings = new Map(
       missingSightings.map(sighting => [sighting.ephemeralId, sighting]),
     );
-    let remoteVerification = null;
+    const awaitedVerifications = [];
+    const incompleteSightings = [];
+
+    async function verifyHeader(header, sighting) {
+      const envelope = completeHeader(header, sighting);
+      if (!envelope || !(await verifyAndList(session, envelope, sighting))) {
+        incompleteSightings.push(sighting);
+      }
+    }
 
     function handleSummary({bytes}) {
       const envelope = decodeSummaryEnvelope(bytes);
       const sighting = requestedSightings.get(envelope.ephemeralId);
       assertValid(sighting !== undefined, 'Summary was not requested');
       requestedSightings.delete(envelope.ephemeralId);
+      if (
+        type === MessageType.ROTATION_REQUEST &&
+        envelope.payload.length === 0
+      ) {
+        awaitedVerifications.push(verifyHeader(envelope, sighting));
+        return;
+      }
       const verification = verifyAndList(session, envelope, sighting);
       if (envelope.ephemeralId === session.remote.ephemeralId) {
-        remoteVerification = verification;
+        awaitedVerifications.push(verification);
       }
     }
 
@@ -137,10 +204,7 @@ export function createRelay({sightings, peers, verifySummary}) {
     reserved.forEach(sighting => (sighting.requestCount += 1));
     const summaryCount = await session
       .sendRequest(
-        {
-          type: MessageType.SUMMARY_REQUEST,
-          ephemeralIds: [...requestedSightings.keys()],
-        },
+        {type, ephemeralIds: [...requestedSightings.keys()]},
         {
           itemType: MessageType.SUMMARY,
           maxItemCount: MAX_SUMMARIES_PER_RESPONSE,
@@ -150,8 +214,31 @@ export function createRelay({sightings, peers, verifySummary}) {
       .finally(() =>
         reserved.forEach(sighting => (sighting.requestCount -= 1)),
       );
-    await remoteVerification;
+    await Promise.all(awaitedVerifications);
+    if (incompleteSightings.length > 0) {
+      // In the original order, because the order of failure shows which headers were verified.
+      await requestSummaries(
+        session,
+        MessageType.SUMMARY_REQUEST,
+        missingSightings.filter(sighting =>
+          incompleteSightings.includes(sighting),
+        ),
+      );
+    }
     return summaryCount;
+  }
+
+  /** Requests the missing summaries, and resolves how many arrived. */
+  async function fetchSummaries(session, isFirstRound) {
+    const missingSightings = listMissingSightings(session, isFirstRound);
+    if (missingSightings.length === 0) {
+      return 0;
+    }
+    const type =
+      isFirstRound && isRotationLikely(missingSightings)
+        ? MessageType.ROTATION_REQUEST
+        : MessageType.SUMMARY_REQUEST;
+    return requestSummaries(session, type, missingSightings);
   }
 
   return {fetchSummaries, serveSummaries, findRelayablePeer};

@@ -1,6 +1,6 @@
 import {ed25519} from '@noble/curves/ed25519.js';
 import {concatBytes, hexToBytes} from '@noble/hashes/utils.js';
-import {decodeBase64, encodeUtf8} from '../domain/bytes';
+import {decodeBase64, decodeUtf8, encodeUtf8} from '../domain/bytes';
 import {MAX_CARD_BYTES} from '../domain/limits';
 import {createByteReader, encodeUnsigned} from './binary';
 import {decodeCard, encodeCard} from './cardPayload';
@@ -90,6 +90,18 @@ export function decodeSummaryEnvelope(bytes) {
     cardByteCount,
     payload,
   };
+}
+
+/**
+ * Returns the envelope of `header`, an envelope with no payload, completed with the card of
+ * `previousSummary` under the new ID. Like `decodeSummaryEnvelope`, it checks sizes only.
+ */
+export function completeSummaryHeader(header, previousSummary) {
+  const json = decodeUtf8(previousSummary.payload).replace(
+    `"eid":"${previousSummary.ephemeralId}"`,
+    `"eid":"${header.ephemeralId}"`,
+  );
+  return decodeSummaryEnvelope(concatBytes(header.bytes, encodeUtf8(json)));
 }
 
 /** Returns the bytes that `envelope.signature` covers. */

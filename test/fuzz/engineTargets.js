@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {concatBytes} from '@noble/hashes/utils.js';
-import {LINK_LIFETIME_MS} from '../../src/discovery/tuning';
+import {LINK_LIFETIME_MS, RECENT_SIGHTING_MS} from '../../src/discovery/tuning';
 import {encodeBase64} from '../../src/domain/bytes';
 import {SECOND_MS} from '../../src/domain/limits';
 import {encodeFrame} from '../../src/protocol/framing';
@@ -25,12 +25,20 @@ import {
   buildTestCard,
   getKeyPair,
 } from '../protocol/fixtures';
-import {assertValidBuzzText, assertValidCard} from './invariants';
+import {
+  assertUnaltered,
+  assertValidBuzzText,
+  assertValidCard,
+} from './invariants';
 import {mutateBytes, mutateJson, pickIndex, pickItem} from './mutators';
 import {WIRE_BUZZ, WIRE_CARD} from './samples';
 
 const SENDER_COUNT = 100;
 const PHONE_NAME = 'alex';
+const SUMMARY_REQUEST_TYPES = [
+  MessageType.SUMMARY_REQUEST,
+  MessageType.ROTATION_REQUEST,
+];
 
 /** Returns the signed summary of a random sender under a new ID, with the sender's `name`. */
 function buildSender(random, thumb = null) {
@@ -117,6 +125,33 @@ export function createEngineTargets() {
     return findCard(subject) !== undefined;
   }
 
+  /** Lists a sender, then offers a mutated header of its next ID and never the whole summary. */
+  async function fuzzRotation(random) {
+    const sender = buildSender(random);
+    const rotated = buildSummary(sender.name, {
+      rotation: pickIndex(random, 2 ** 32),
+    });
+    const header = rotated.bytes.subarray(0, SUMMARY_HEADER_BYTES);
+    const bytes =
+      random.getFloat() < 0.2 ? header : mutateBytes(header, random);
+    // The unresolved IDs of earlier cases are a backlog, for which the engine requests no header.
+    await room.advance(RECENT_SIGHTING_MS);
+    await runScript(createServingScript(sender));
+    const {findCard} = await runScript(
+      createServingScript(rotated, {
+        [MessageType.ROTATION_REQUEST]: () => [
+          {type: MessageType.SUMMARY, bytes},
+        ],
+        [MessageType.SUMMARY_REQUEST]: () => [],
+      }),
+    );
+    const isListed = findCard(rotated) !== undefined;
+    if (isListed) {
+      assertUnaltered(bytes, header);
+    }
+    return isListed;
+  }
+
   async function fuzzSignedThumbnail(random) {
     const bytes = mutateBytes(
       buildJpeg(String(random.getFloat()), 700),
@@ -163,6 +198,7 @@ export function createEngineTargets() {
       {type: MessageType.SUMMARY, bytes: sender.bytes},
       {type: MessageType.END_OF_RESPONSE},
       {type: MessageType.SUMMARY_REQUEST, ephemeralIds},
+      {type: MessageType.ROTATION_REQUEST, ephemeralIds},
       {type: MessageType.THUMBNAIL_REQUEST, ephemeralIds},
       {type: MessageType.WIFI_DIRECT_QUERY},
       {
@@ -183,7 +219,7 @@ export function createEngineTargets() {
       greeting: [random.getFloat() < 0.1 ? mutateBytes(hello, random) : hello],
       // A summary is valid only after its request, which is the engine's second message.
       respond: ({type}) =>
-        type === MessageType.SUMMARY_REQUEST ? replies.splice(0) : [],
+        SUMMARY_REQUEST_TYPES.includes(type) ? replies.splice(0) : [],
     });
     return findCard(sender) !== undefined;
   }
@@ -192,6 +228,7 @@ export function createEngineTargets() {
     targets: [
       {name: 'engine: signed summary', weight: 0.6, run: fuzzSignedSummary},
       {name: 'engine: relay', weight: 0.4, run: fuzzRelay},
+      {name: 'engine: rotation', weight: 0.4, run: fuzzRotation},
       {name: 'engine: signed thumbnail', weight: 0.4, run: fuzzSignedThumbnail},
       {name: 'engine: encrypted buzz', weight: 0.4, run: fuzzEncryptedBuzz},
       {name: 'engine: session', weight: 1.2, run: fuzzSession},

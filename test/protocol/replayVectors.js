@@ -23,6 +23,7 @@ import {
 import {MessageType} from '../../src/protocol/messages';
 import {decodeOrNull} from '../../src/protocol/protocolError';
 import {
+  completeSummaryHeader,
   decodeSummaryEnvelope,
   encodeSummary,
   getSignedMessage,
@@ -128,6 +129,19 @@ function replaySummary() {
   ];
 }
 
+function replayRotation() {
+  const {header, bytes} = vectors.rotation;
+  const envelope = completeSummaryHeader(
+    decodeSummaryEnvelope(hexToBytes(header)),
+    decodeSummaryEnvelope(hexToBytes(vectors.summary.bytes)),
+  );
+  return createCheck(
+    'header and previous card form the rotated summary',
+    bytesToHex(envelope.bytes),
+    bytes,
+  );
+}
+
 function replayBuzz() {
   const {sender, recipient} = vectors.identities;
   const {buzz} = vectors;
@@ -192,6 +206,7 @@ export function replayVectors() {
     ...replayPayloads(),
     ...Object.entries(vectors.identities).flatMap(replayIdentity),
     ...replaySummary(),
+    replayRotation(),
     ...replayBuzz(),
     ...vectors.frames.flatMap(replayFrame),
     ...vectors.invalidFrames.map(replayInvalidFrame),

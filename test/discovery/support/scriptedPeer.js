@@ -58,7 +58,8 @@ export function buildBuzz({
 
 /**
  * Returns a script that greets as `summary` and requests nothing. It answers a request with the
- * items of `getItems[type](request)`; by default it serves `summary` only.
+ * items of `getItems[type](request)`; by default it serves `summary` only, and answers a
+ * ROTATION_REQUEST like a SUMMARY_REQUEST.
  */
 export function createServingScript(summary, getItems = {}) {
   const responders = {
@@ -66,6 +67,8 @@ export function createServingScript(summary, getItems = {}) {
       ephemeralIds.includes(summary.ephemeralId)
         ? [{type: MessageType.SUMMARY, bytes: summary.bytes}]
         : [],
+    [MessageType.ROTATION_REQUEST]: request =>
+      responders[MessageType.SUMMARY_REQUEST](request),
     [MessageType.THUMBNAIL_REQUEST]: () => [],
     [MessageType.WIFI_DIRECT_QUERY]: () => [],
     ...getItems,
