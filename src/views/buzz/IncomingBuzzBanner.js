@@ -17,7 +17,7 @@ import {
   buzzBannerDismissed,
   selectBuzzBanner,
 } from '../../redux/buzzes/buzzesSlice';
-import {BlockDialog} from '../shared/BlockDialog';
+import {BlockDialog} from '../parts/BlockDialog';
 
 const SLIDE_IN = SlideInUp.duration(TRANSITION_DURATION_MS);
 const SLIDE_OUT = SlideOutUp.duration(TRANSITION_DURATION_MS);

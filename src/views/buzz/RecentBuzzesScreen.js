@@ -16,8 +16,8 @@ import {getNamesakeSuffixes} from '../../domain/person';
 import {selectRecentBuzzes} from '../../redux/buzzes/buzzesSlice';
 import {markBuzzesRead} from '../../redux/buzzes/receiveBuzz';
 import {ignoreStorageError} from '../../redux/ignoreStorageError';
-import {BuzzStatus} from '../shared/BuzzStatus';
-import {formatName} from '../shared/formatName';
+import {BuzzStatus} from '../parts/BuzzStatus';
+import {formatName} from '../parts/formatName';
 
 const BuzzRow = memo(function BuzzRow({buzz, suffix}) {
   const {t} = useTranslation();

@@ -8,8 +8,8 @@ import {SelectionMark} from '../../components/SelectionMark';
 import {SwipeableRow} from '../../components/SwipeableRow';
 import {useTheme} from '../../components/ThemeProvider';
 import {selectNowMs} from '../../redux/time/timeSlice';
-import {formatDate} from '../shared/formatDate';
-import {formatName} from '../shared/formatName';
+import {formatDate} from '../parts/formatDate';
+import {formatName} from '../parts/formatName';
 import {useDeleteContacts} from './useDeleteContacts';
 
 /** `isSelected` is a boolean during multi-select, and undefined otherwise. */

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectOwnInterests} from '../../redux/radar/peerSelectors';
 import {selectNowMs} from '../../redux/time/timeSlice';
-import {CardSummary} from '../shared/CardSummary';
-import {formatDate, formatTime} from '../shared/formatDate';
+import {CardSummary} from '../parts/CardSummary';
+import {formatDate, formatTime} from '../parts/formatDate';
 
 export function ContactSummary({contact}) {
   const {t} = useTranslation();

@@ -14,7 +14,7 @@ import {
   loadContacts,
   loadMoreContacts,
 } from '../../redux/contacts/contactThunks';
-import {PagedList} from '../shared/PagedList';
+import {PagedList} from '../parts/PagedList';
 import {ContactRow} from './ContactRow';
 import {SelectionHeader} from './SelectionHeader';
 import {useContactSelection} from './useContactSelection';

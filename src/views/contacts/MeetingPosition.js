@@ -9,7 +9,7 @@ import {Section} from '../../components/Section';
 import {Spinner} from '../../components/Spinner';
 import {removeContactPosition} from '../../redux/contacts/contactThunks';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
-import {DestructiveActionDialog} from '../shared/DestructiveActionDialog';
+import {DestructiveActionDialog} from '../parts/DestructiveActionDialog';
 import {PositionCard} from './PositionCard';
 
 export function MeetingPosition({contact}) {

@@ -7,8 +7,8 @@ import {useSnackbar} from '../../components/SnackbarProvider';
 import {TextField} from '../../components/TextField';
 import {MAX_NOTE_LENGTH} from '../../domain/limits';
 import {saveContactNote} from '../../redux/contacts/contactThunks';
-import {DiscardDialog} from '../shared/DiscardDialog';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {DiscardDialog} from '../parts/DiscardDialog';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /** Edits the note of `contact`. Leaving the screen saves it, and asks only if that fails. */
 export function NoteEditor({contact}) {

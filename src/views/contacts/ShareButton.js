@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
 import {shareContacts} from '../../redux/contacts/contactThunks';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /** A header button that shares `contactIds` as vCards. */
 export function ShareButton({contactIds}) {

@@ -5,7 +5,7 @@ import {
   deleteContacts,
   restoreContacts,
 } from '../../redux/contacts/contactThunks';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /** Returns a function that deletes `contactIds`, offers Undo, and resolves whether it succeeded. */
 export function useDeleteContacts() {

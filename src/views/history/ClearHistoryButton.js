@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {IconButton} from '../../components/IconButton';
 import {selectEncounters} from '../../redux/history/historySlice';
 import {clearHistory} from '../../redux/history/historyThunks';
-import {DestructiveActionDialog} from '../shared/DestructiveActionDialog';
+import {DestructiveActionDialog} from '../parts/DestructiveActionDialog';
 
 export function ClearHistoryButton() {
   const {t} = useTranslation();

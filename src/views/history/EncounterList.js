@@ -17,8 +17,8 @@ import {
 } from '../../redux/history/historySlice';
 import {loadHistory, loadMoreHistory} from '../../redux/history/historyThunks';
 import {selectNowMs} from '../../redux/time/timeSlice';
-import {formatDay} from '../shared/formatDate';
-import {PagedList} from '../shared/PagedList';
+import {formatDay} from '../parts/formatDate';
+import {PagedList} from '../parts/PagedList';
 import {EncounterRow} from './EncounterRow';
 
 /** Holds the list while History is the selected tab, also under Peer Detail, and releases it after. */

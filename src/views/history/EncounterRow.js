@@ -14,9 +14,9 @@ import {deleteEncounter} from '../../redux/history/historyThunks';
 import {selectOwnInterests} from '../../redux/radar/peerSelectors';
 import {selectPeer} from '../../redux/radar/radarSlice';
 import {selectNowMs} from '../../redux/time/timeSlice';
-import {formatTime} from '../shared/formatDate';
-import {formatName} from '../shared/formatName';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {formatTime} from '../parts/formatDate';
+import {formatName} from '../parts/formatName';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 import {Countdown} from './Countdown';
 
 function useEncounterActions(encounter, isSaved) {

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {BlockingMessage, GradientScreen} from '../../components/GradientScreen';
 import {deleteAllData, loadApp} from '../../redux/app/appThunks';
-import {DestructiveActionDialog} from '../shared/DestructiveActionDialog';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {DestructiveActionDialog} from '../parts/DestructiveActionDialog';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /** Shown when the key or the database cannot be read. Nothing is erased without confirmation. */
 export function RecoveryScreen() {

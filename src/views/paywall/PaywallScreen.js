@@ -17,8 +17,8 @@ import {
   purchaseProduct,
   restorePurchases,
 } from '../../redux/pro/proThunks';
-import {BillingNotice} from '../shared/BillingNotice';
-import {useBillingRequest} from '../shared/useBillingRequest';
+import {BillingNotice} from '../parts/BillingNotice';
+import {useBillingRequest} from '../parts/useBillingRequest';
 import {ProBenefits} from './ProBenefits';
 import {ProductPicker} from './ProductPicker';
 

@@ -11,7 +11,7 @@ import {selectRecentBuzzes} from '../../redux/buzzes/buzzesSlice';
 import {markBuzzesRead} from '../../redux/buzzes/receiveBuzz';
 import {selectIsForeground} from '../../redux/device/deviceSlice';
 import {ignoreStorageError} from '../../redux/ignoreStorageError';
-import {BuzzStatus} from '../shared/BuzzStatus';
+import {BuzzStatus} from '../parts/BuzzStatus';
 
 const MAX_BUZZ_COUNT = 3;
 

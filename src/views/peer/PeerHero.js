@@ -9,9 +9,9 @@ import {useTheme} from '../../components/ThemeProvider';
 import {selectPeerRow} from '../../redux/radar/peerSelectors';
 import {selectIsRadarRunning} from '../../redux/radar/radarStatusSelectors';
 import {selectNowMs} from '../../redux/time/timeSlice';
-import {formatAge} from '../shared/formatDate';
-import {formatName} from '../shared/formatName';
-import {SignalBars} from '../shared/SignalBars';
+import {formatAge} from '../parts/formatDate';
+import {formatName} from '../parts/formatName';
+import {SignalBars} from '../parts/SignalBars';
 
 function formatPresence({row, ageMs, isRadarRunning}, t) {
   if (!row) {

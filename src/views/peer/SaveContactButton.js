@@ -7,7 +7,7 @@ import {selectIsPeerSaved} from '../../redux/contacts/contactsSlice';
 import {findContactId} from '../../redux/contacts/contactThunks';
 import {saveContact} from '../../redux/contacts/saveContact';
 import {triggerHaptic} from '../../redux/device/deviceThunks';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /** Saves the person with `peerId`, and from then on opens their contact. */
 export function SaveContactButton({peerId, isFromHistory}) {

@@ -10,7 +10,7 @@ import {
 import {sendBuzz} from '../../redux/buzzes/sendBuzz';
 import {triggerHaptic} from '../../redux/device/deviceThunks';
 import {selectPeer} from '../../redux/radar/radarSlice';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /**
  * The state of the buzz sheet for `person`, which outlives the sheet. `draft` is null until edited,

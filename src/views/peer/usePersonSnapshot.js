@@ -3,7 +3,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {personClosed, selectOpenPerson} from '../../redux/people/peopleSlice';
 import {openPerson} from '../../redux/people/peopleThunks';
 import {selectPeer} from '../../redux/radar/radarSlice';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /**
  * Returns `{person, isLoading}`. `person` follows the peer while in range and stays after they

@@ -9,7 +9,7 @@ import {
   openSystemSettings,
   requestPermission,
 } from '../../redux/device/deviceThunks';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 const PERMISSION_ICONS = {
   bluetooth: 'bluetooth',

@@ -10,8 +10,8 @@ import {
   selectHasRequiredPermissions,
   selectPermissions,
 } from '../../redux/device/deviceSlice';
-import {BluetoothNotice} from '../shared/BluetoothNotice';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {BluetoothNotice} from '../parts/BluetoothNotice';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 import {PermissionRow} from './PermissionRow';
 
 export function PermissionsScreen() {

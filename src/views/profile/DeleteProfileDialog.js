@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectActiveProfile} from '../../redux/profiles/profilesSlice';
 import {deleteProfile} from '../../redux/profiles/profileThunks';
-import {DestructiveActionDialog} from '../shared/DestructiveActionDialog';
+import {DestructiveActionDialog} from '../parts/DestructiveActionDialog';
 
 export function DeleteProfileDialog({profile, onClose}) {
   const {t} = useTranslation();

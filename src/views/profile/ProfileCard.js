@@ -9,9 +9,9 @@ import {SwitchRow} from '../../components/SwitchRow';
 import {formatFieldValue} from '../../domain/fieldLink';
 import {triggerHaptic} from '../../redux/device/deviceThunks';
 import {setFieldVisibility} from '../../redux/profiles/profileThunks';
-import {CardSummary} from '../shared/CardSummary';
-import {describeField, describeFieldVisibility} from '../shared/describeField';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {CardSummary} from '../parts/CardSummary';
+import {describeField, describeFieldVisibility} from '../parts/describeField';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /** The user's own card, with a switch for each link. A locked profile is read-only. */
 export function ProfileCard({profile, isLocked, onEdit}) {

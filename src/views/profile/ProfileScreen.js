@@ -14,8 +14,8 @@ import {
   selectProfile,
   selectProfiles,
 } from '../../redux/profiles/profilesSlice';
-import {AccountNotice} from '../shared/AccountNotice';
-import {useProfileSwitch} from '../shared/useProfileSwitch';
+import {AccountNotice} from '../parts/AccountNotice';
+import {useProfileSwitch} from '../parts/useProfileSwitch';
 import {ManageProfilesSheet} from './ManageProfilesSheet';
 import {ProfileCard} from './ProfileCard';
 import {ProfileSwitcher} from './ProfileSwitcher';

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Dialog} from '../../components/Dialog';
 import {renameProfile} from '../../redux/profiles/profileThunks';
-import {ProfileNameField} from '../shared/ProfileNameField';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {ProfileNameField} from '../parts/ProfileNameField';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 export function RenameProfileDialog({profile, onClose}) {
   const {t} = useTranslation();

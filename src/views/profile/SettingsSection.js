@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Section} from '../../components/Section';
-import {BackgroundRadarRow} from '../shared/BackgroundRadarRow';
-import {NavigationRow} from '../shared/NavigationRow';
-import {SubscriptionRow} from '../shared/SubscriptionRow';
+import {BackgroundRadarRow} from '../parts/BackgroundRadarRow';
+import {NavigationRow} from '../parts/NavigationRow';
+import {SubscriptionRow} from '../parts/SubscriptionRow';
 
 /** The most used settings, and the way to the others. */
 export function SettingsSection() {

@@ -6,7 +6,7 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {TextField} from '../../components/TextField';
 import {normalizeFieldValue} from '../../domain/fieldValue';
 import {MAX_OTHER_FIELD_LENGTH} from '../../domain/limits';
-import {DiscardDialog} from '../shared/DiscardDialog';
+import {DiscardDialog} from '../parts/DiscardDialog';
 
 const VERBATIM_INPUT = {
   autoCapitalize: 'none',

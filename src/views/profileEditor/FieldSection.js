@@ -9,7 +9,7 @@ import {Section} from '../../components/Section';
 import {Switch} from '../../components/Switch';
 import {formatFieldValue} from '../../domain/fieldLink';
 import {MAX_FIELD_COUNT} from '../../domain/limits';
-import {describeField, describeFieldVisibility} from '../shared/describeField';
+import {describeField, describeFieldVisibility} from '../parts/describeField';
 import {FieldEditorSheet} from './FieldEditorSheet';
 import {FieldTypeSheet} from './FieldTypeSheet';
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/Notice';
 import {openSystemSettings} from '../../redux/device/deviceThunks';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 export function PhotoErrorNotice({errorCode, onDismiss}) {
   const {t} = useTranslation();

@@ -5,8 +5,8 @@ import {useSelector} from 'react-redux';
 import {Header} from '../../components/Header';
 import {useSnackbar} from '../../components/SnackbarProvider';
 import {selectProfile} from '../../redux/profiles/profilesSlice';
-import {DiscardDialog} from '../shared/DiscardDialog';
-import {useProfileSwitch} from '../shared/useProfileSwitch';
+import {DiscardDialog} from '../parts/DiscardDialog';
+import {useProfileSwitch} from '../parts/useProfileSwitch';
 import {ProfileForm} from './ProfileForm';
 import {useProfileDraft} from './useProfileDraft';
 

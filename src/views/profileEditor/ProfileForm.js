@@ -7,7 +7,7 @@ import {Screen} from '../../components/Screen';
 import {TextField} from '../../components/TextField';
 import {useTheme} from '../../components/ThemeProvider';
 import {MAX_USERNAME_LENGTH, MIN_USERNAME_LENGTH} from '../../domain/limits';
-import {ProfileNameField} from '../shared/ProfileNameField';
+import {ProfileNameField} from '../parts/ProfileNameField';
 import {FieldSection} from './FieldSection';
 import {InterestSection} from './InterestSection';
 import {PhotoButton} from './PhotoButton';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {pickProfilePhoto} from '../../redux/profiles/pickProfilePhoto';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /** `pickPhoto(source)` passes a new thumbnail to `onPicked`. A cancelled pick is not an error. */
 export function usePhotoPicker(onPicked) {

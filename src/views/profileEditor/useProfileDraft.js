@@ -4,7 +4,7 @@ import {useSnackbar} from '../../components/SnackbarProvider';
 import {MAX_PROFILE_COUNT} from '../../domain/limits';
 import {triggerHaptic} from '../../redux/device/deviceThunks';
 import {createProfile, updateProfile} from '../../redux/profiles/profileThunks';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 const EMPTY_DRAFT = {username: '', photoThumb: null, interests: [], fields: []};
 

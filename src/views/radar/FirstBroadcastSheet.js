@@ -14,8 +14,8 @@ import {
   selectOwnCard,
 } from '../../redux/profiles/profilesSlice';
 import {confirmFirstBroadcast} from '../../redux/radar/radarThunks';
-import {CardSummary} from '../shared/CardSummary';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {CardSummary} from '../parts/CardSummary';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /** Shows exactly the card that will be broadcast, and turns the radar on when the user agrees. */
 export function FirstBroadcastSheet({onClose}) {

@@ -9,7 +9,7 @@ import {LabeledPart} from '../../components/LabeledPart';
 import {useTheme} from '../../components/ThemeProvider';
 import {getSharedInterests} from '../../domain/interests';
 import {selectOwnInterests} from '../../redux/radar/peerSelectors';
-import {SignalBars} from '../shared/SignalBars';
+import {SignalBars} from '../parts/SignalBars';
 
 const MAX_INTEREST_COUNT = 2;
 const MAX_FIELD_ICON_COUNT = 3;

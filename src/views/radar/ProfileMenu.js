@@ -11,8 +11,8 @@ import {
   selectActiveProfile,
   selectProfiles,
 } from '../../redux/profiles/profilesSlice';
-import {ChoiceSheet} from '../shared/ChoiceSheet';
-import {useProfileSwitch} from '../shared/useProfileSwitch';
+import {ChoiceSheet} from '../parts/ChoiceSheet';
+import {useProfileSwitch} from '../parts/useProfileSwitch';
 
 /** Longest profile name that fits beside the title on a narrow phone. */
 const MAX_CHIP_NAME_LENGTH = 12;
@@ -36,9 +36,10 @@ export function ProfileMenu() {
 
   const {id: activeId, name} = activeProfile;
   const otherProfile = profiles.find(({id}) => id !== activeId);
-  const {label, onPress} =
+  const {icon, label, onPress} =
     profiles.length === 2
       ? {
+          icon: 'swap-horizontal',
           label: t('radar.profiles.toggle', {
             name,
             otherName: otherProfile.name,
@@ -46,6 +47,7 @@ export function ProfileMenu() {
           onPress: () => activateProfile(otherProfile.id),
         }
       : {
+          icon: 'chevron-down',
           label: t('radar.profiles.open', {name}),
           onPress: () => setIsOpen(true),
         };
@@ -64,7 +66,7 @@ export function ProfileMenu() {
         <Chip
           label={name}
           aria-label={label}
-          trailingIcon="chevron-down"
+          trailingIcon={icon}
           variant="headerChip"
           onPress={onPress}
         />

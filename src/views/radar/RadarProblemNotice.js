@@ -9,8 +9,8 @@ import {
 import {radarDisabled} from '../../redux/radar/radarSlice';
 import {selectRadarProblem} from '../../redux/radar/radarStatusSelectors';
 import {enableRadar} from '../../redux/radar/radarThunks';
-import {BluetoothNotice} from '../shared/BluetoothNotice';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {BluetoothNotice} from '../parts/BluetoothNotice';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 /** Names the cause that keeps the radar from working, and offers its remedy. */
 export function RadarProblemNotice({style}) {

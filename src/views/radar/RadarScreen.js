@@ -12,7 +12,7 @@ import {
   radarQueryChanged,
   selectIsRadarEnabled,
 } from '../../redux/radar/radarSlice';
-import {AccountNotice} from '../shared/AccountNotice';
+import {AccountNotice} from '../parts/AccountNotice';
 import {BuzzBell} from './BuzzBell';
 import {FirstBroadcastSheet} from './FirstBroadcastSheet';
 import {PeerList} from './PeerList';

@@ -12,8 +12,8 @@ import {useSnackbar} from '../../components/SnackbarProvider';
 import {unblockPerson} from '../../redux/blocks/blockThunks';
 import {selectBlocks} from '../../redux/blocks/blocksSlice';
 import {selectNowMs} from '../../redux/time/timeSlice';
-import {formatDate} from '../shared/formatDate';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {formatDate} from '../parts/formatDate';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 export function BlockedPeopleScreen({navigation}) {
   const {t} = useTranslation();

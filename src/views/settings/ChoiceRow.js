@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {ListRow} from '../../components/ListRow';
-import {ChoiceSheet} from '../shared/ChoiceSheet';
+import {ChoiceSheet} from '../parts/ChoiceSheet';
 
 /** A row that shows the selected option, and opens a `ChoiceSheet` with the other props. */
 export function ChoiceRow({icon, ...sheetProps}) {

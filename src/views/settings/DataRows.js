@@ -5,8 +5,8 @@ import {ListRow} from '../../components/ListRow';
 import {selectIsAgeVerified} from '../../redux/account/accountSlice';
 import {withdrawAgeCheck} from '../../redux/account/accountThunks';
 import {deleteAllData} from '../../redux/app/appThunks';
-import {DestructiveActionDialog} from '../shared/DestructiveActionDialog';
-import {NavigationRow} from '../shared/NavigationRow';
+import {DestructiveActionDialog} from '../parts/DestructiveActionDialog';
+import {NavigationRow} from '../parts/NavigationRow';
 
 export function AgeCheckRow() {
   const {t} = useTranslation();

@@ -14,10 +14,10 @@ import {setBuzzAudience} from '../../redux/account/accountThunks';
 import {selectAppVersion} from '../../redux/device/deviceSlice';
 import {selectHasProAccess} from '../../redux/pro/proSlice';
 import {setAutoOffHours} from '../../redux/radar/radarThunks';
-import {BackgroundRadarRow} from '../shared/BackgroundRadarRow';
-import {NavigationRow} from '../shared/NavigationRow';
-import {SubscriptionRow} from '../shared/SubscriptionRow';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {BackgroundRadarRow} from '../parts/BackgroundRadarRow';
+import {NavigationRow} from '../parts/NavigationRow';
+import {SubscriptionRow} from '../parts/SubscriptionRow';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 import {ChoiceRow} from './ChoiceRow';
 import {AgeCheckRow, DeleteAllDataRow} from './DataRows';
 

@@ -12,9 +12,9 @@ import {
   openSubscriptionManagement,
   restorePurchases,
 } from '../../redux/pro/proThunks';
-import {BillingNotice} from '../shared/BillingNotice';
-import {useProExpiryText} from '../shared/SubscriptionRow';
-import {useBillingRequest} from '../shared/useBillingRequest';
+import {BillingNotice} from '../parts/BillingNotice';
+import {useProExpiryText} from '../parts/SubscriptionRow';
+import {useBillingRequest} from '../parts/useBillingRequest';
 
 export function SubscriptionScreen({navigation}) {
   const {t} = useTranslation();

@@ -6,7 +6,7 @@ import {BlockingMessage, GradientScreen} from '../../components/GradientScreen';
 import {Notice} from '../../components/Notice';
 import {verifyAge} from '../../redux/account/accountThunks';
 import {selectIsOnline} from '../../redux/device/deviceSlice';
-import {useSafeDispatch} from '../shared/useSafeDispatch';
+import {useSafeDispatch} from '../parts/useSafeDispatch';
 
 const NOTICE_ICONS = {offline: 'cloud-off-outline', timeout: 'timer-sand'};
 /** The failure reasons that have a remedy of their own. */
