@@ -152,7 +152,9 @@ testJourney(
     await press(phoneB.getByRole('dialog'), 'Block');
 
     await waitForText(phoneB, '6 nearby');
-    assert.equal(await findRow(phoneB, USERNAME_A).count(), 0);
+    // The dialog and the banner, which is also named after the sender, animate out.
+    await phoneB.getByRole('dialog').waitFor({state: 'detached'});
+    await findRow(phoneB, USERNAME_A).first().waitFor({state: 'detached'});
   },
 );
 
